@@ -1,0 +1,22 @@
+export const limits = {
+    price: { min: 1, max: 10_000_000 },
+    warrantyDays: { min: 0, max: 365 },
+    firstYear: 1970,
+    shopName: { min: 2, max: 60 },
+    personName: { min: 2, max: 60 },
+    city: { min: 2, max: 60 },
+    model: { min: 1, max: 60 },
+    partName: { min: 2, max: 80 },
+    description: 500,
+    vin: 17,
+    note: 300,
+    messageBody: 2000,
+    brandsPerShop: 30,
+    halvesPerShop: 100,
+    photosPerRecord: 4,
+    photo: { bytes: 5 * 1024 * 1024, pixels: 50_000_000, longEdge: 1600 },
+    searchText: 200,
+    page: { usual: 20, max: 50 },
+    jsonBytes: 64 * 1024,
+    code: { digits: 6, resendSeconds: 30 }
+} as const;

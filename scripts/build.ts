@@ -1,0 +1,54 @@
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+
+const APP_SOURCES = [
+    'package-lock.json',
+    'contract',
+    'mobile/src',
+    'mobile/assets',
+    'mobile/public',
+    'mobile/App.tsx',
+    'mobile/index.ts',
+    'mobile/app.config.ts'
+];
+const APP_STAMP = 'dist/app.stamp';
+
+function filesUnder(path: string): string[] {
+    if (!existsSync(path) || path.endsWith('__tests__')) return [];
+    return statSync(path).isDirectory() ? readdirSync(path).flatMap((name) => filesUnder(join(path, name))) : [path];
+}
+
+async function buildServer(): Promise<void> {
+    await build({
+        entryPoints: ['src/cli.ts'],
+        outfile: 'dist/cli.mjs',
+        bundle: true,
+        packages: 'external',
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        charset: 'utf8',
+        logLevel: 'warning'
+    });
+}
+
+function buildAppIfStale(): void {
+    const hash = createHash('sha256');
+    for (const file of APP_SOURCES.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
+    const sources = hash.digest('hex');
+    if (existsSync(APP_STAMP) && readFileSync(APP_STAMP, 'utf8') === sources) return;
+    console.log('Building the merchant app for the web. This takes about a minute, once.');
+    execSync('npx expo export --platform web --output-dir ../dist/app', {
+        cwd: 'mobile',
+        stdio: ['ignore', 'ignore', 'inherit'],
+        env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' }
+    });
+    writeFileSync(APP_STAMP, sources);
+}
+
+void buildServer().then(() => {
+    if (!process.argv.includes('--server-only')) buildAppIfStale();
+});

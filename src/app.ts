@@ -1,0 +1,22 @@
+import express, { type Express } from 'express';
+import { answerWithError } from './middleware/error.middleware';
+import { mountApi } from './routes/api.routes';
+import { mountMedia } from './routes/media.routes';
+import { mountWebApp } from './routes/web-app.routes';
+import { mountWebsite } from './routes/website.routes';
+import type { Context } from './services/context';
+import { Refusal } from './services/refusal';
+
+export function assembleApp(context: Context): Express {
+    const app = express();
+    app.disable('x-powered-by');
+    mountApi(app, context);
+    mountMedia(app, context);
+    mountWebApp(app);
+    mountWebsite(app, context);
+    app.use(() => {
+        throw new Refusal('not_found');
+    });
+    app.use(answerWithError(context));
+    return app;
+}

@@ -1,0 +1,55 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { EmbeddedDatabase } from './embedded-database';
+import type { Log } from './log';
+import type { Settings } from './settings';
+import { nameOfStatement } from './statement';
+import type { Tables } from './tables';
+
+/** The database or an open transaction. Pass a transaction down: the embedded database has one connection. */
+export type Queries = Kysely<Tables>;
+
+export interface Database {
+    db: Queries;
+    pool: pg.Pool;
+    close: () => Promise<void>;
+}
+
+/** Kysely never names a statement, and naming one cuts PostgreSQL's time to about a third. */
+function namingStatements(pool: pg.Pool): PostgresPool {
+    return {
+        end: () => pool.end(),
+        connect: async () => {
+            const client = await pool.connect();
+            const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+                client.query({ text, values, name: nameOfStatement(text) });
+            return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+        }
+    };
+}
+
+export async function openDatabase(
+    settings: Settings,
+    log: Log,
+    openEmbedded: (dataDir: string) => Promise<EmbeddedDatabase>
+): Promise<Database> {
+    const embedded = settings.DATABASE_URL ? undefined : await openEmbedded(settings.DATA_DIR);
+    const pool = new pg.Pool(
+        embedded?.connection ?? { connectionString: settings.DATABASE_URL, max: 10, connectionTimeoutMillis: 5000 }
+    );
+    pool.on('error', (err) => log.warn({ err }, 'idle database connection lost'));
+    // A connection that breaks while in use fails its query; without a listener it would also end the process.
+    pool.on('connect', (client) => client.on('error', () => undefined));
+    const db = new Kysely<Tables>({
+        dialect: new PostgresDialect({ pool: embedded ? pool : namingStatements(pool) }),
+        plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })]
+    });
+    return {
+        db,
+        pool,
+        close: async () => {
+            await pool.end();
+            await embedded?.stop();
+        }
+    };
+}

@@ -1,0 +1,4 @@
+import type { offerEndpoints } from '@contract/endpoints/offer';
+import type { Controller } from './controller';
+
+export const offerController: Partial<Controller<typeof offerEndpoints>> = {};

@@ -1,0 +1,6 @@
+import type { Express } from 'express';
+import type { Context } from '../services/context';
+
+export function mountWebsite(app: Express, context: Context): void {
+    void [app, context];
+}

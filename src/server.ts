@@ -1,0 +1,57 @@
+import { mkdir } from 'node:fs/promises';
+import { createChores } from './config/chores';
+import { openDatabase } from './config/database';
+import { startEmbeddedDatabase } from './config/embedded-database';
+import { startJobs } from './config/jobs';
+import { createLog } from './config/log';
+import { migrate } from './config/migrations';
+import { loadSigningKey } from './config/secrets';
+import type { Settings } from './config/settings';
+import { createLiveServer } from './gateways/live.gateway';
+import { listen } from './listener';
+import { startBackgroundWork } from './services/background';
+import type { Context } from './services/context';
+import { addSampleMarket } from './services/sample/sample-market.service';
+import { createCallerLoader } from './services/session/session-read.service';
+
+export interface RunningServer {
+    url: string;
+    context: Context;
+    stop: () => Promise<void>;
+}
+
+export async function startServer(settings: Settings): Promise<RunningServer> {
+    const closers: (() => Promise<void>)[] = [];
+    const stop = async (): Promise<void> => {
+        for (const close of closers.splice(0).reverse()) await close();
+    };
+    try {
+        await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+        const log = createLog(settings);
+        const database = await openDatabase(settings, log, startEmbeddedDatabase);
+        closers.push(database.close);
+        const { db } = database;
+        const { isNew } = await migrate(db);
+        const jobs = await startJobs(database, log);
+        const chores = createChores(log);
+        closers.push(jobs.stop, chores.stop);
+        const context: Context = {
+            settings,
+            log,
+            db,
+            jobs,
+            chores,
+            live: createLiveServer(),
+            signingKey: await loadSigningKey(settings.DATA_DIR),
+            callers: createCallerLoader(db)
+        };
+        await startBackgroundWork(context);
+        if (isNew && !settings.DATABASE_URL && settings.SAMPLE_DATA) await addSampleMarket(context);
+        const listener = await listen(context);
+        closers.push(listener.close);
+        return { url: listener.url, context, stop };
+    } catch (error) {
+        await stop();
+        throw error;
+    }
+}

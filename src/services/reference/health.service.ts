@@ -1,0 +1,3 @@
+import { statement } from '../../config/statement';
+
+export const pingDatabase = statement<[], unknown>('select 1');
