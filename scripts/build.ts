@@ -35,6 +35,18 @@ async function buildServer(): Promise<void> {
     });
 }
 
+async function buildSiteScripts(): Promise<void> {
+    await build({
+        entryPoints: filesUnder('src/pages/browser'),
+        outdir: 'dist/site',
+        bundle: true,
+        minify: true,
+        target: 'es2020',
+        charset: 'utf8',
+        logLevel: 'error'
+    });
+}
+
 function buildAppIfStale(): void {
     const hash = createHash('sha256');
     for (const file of APP_SOURCES.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
@@ -49,6 +61,6 @@ function buildAppIfStale(): void {
     writeFileSync(APP_STAMP, sources);
 }
 
-void buildServer().then(() => {
+void Promise.all([buildServer(), buildSiteScripts()]).then(() => {
     if (!process.argv.includes('--server-only')) buildAppIfStale();
 });
