@@ -1,12 +1,16 @@
-import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
+import { createChores } from './chores';
 import type { Database, Queries } from './database';
 import type { Log } from './log';
+import { statement } from './statement';
 
 export interface Job<Data> {
     id: string;
     data: Data;
 }
+
+/** Gives the ids of the jobs to try again, if any. Throwing retries the whole batch. It must end within 20 seconds. */
+export type JobHandler<Data> = (jobs: Job<Data>[]) => Promise<string[] | void>;
 
 /** Jobs hold ids only, never personal values, and run at least once. */
 export interface Jobs {
@@ -17,28 +21,64 @@ export interface Jobs {
         jobs: Data[],
         options?: { startAfter?: Date }
     ) => Promise<void>;
-    /** A handler that throws has its whole batch retried. */
-    work: <Data>(queue: string, batchSize: number, handle: (jobs: Job<Data>[]) => Promise<void>) => Promise<void>;
+    work: <Data>(queue: string, batchSize: number, handle: JobHandler<Data>) => Promise<void>;
     stop: () => Promise<void>;
 }
 
-// Doubling from about a second, 17 retries span more than 24 hours.
-const RETRIES = { retryLimit: 17, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
+const POLL_MS = 250;
+
+const insertJobs = statement<[queue: string, jobs: string, startAfter: Date | null], never>(
+    'select queue_job($1, job, coalesce($3, now())) from jsonb_array_elements($2) job'
+);
+
+/** Says whether the batch was full, in which case more may be waiting. */
+async function runBatch<Data>(
+    boss: PgBoss,
+    queue: string,
+    batchSize: number,
+    handle: JobHandler<Data>
+): Promise<boolean> {
+    const jobs = await boss.fetch<Data>(queue, { batchSize, priority: false });
+    if (jobs.length === 0) return false;
+    const ids = jobs.map(({ id }) => id);
+    let failed = new Set(ids);
+    try {
+        failed = new Set((await handle(jobs)) ?? []);
+    } finally {
+        // pg-boss would keep finished jobs for a week.
+        const finished = ids.filter((id) => !failed.has(id));
+        if (finished.length > 0) await boss.deleteJob(queue, finished);
+        if (failed.size > 0) await boss.fail(queue, [...failed]);
+    }
+    return jobs.length === batchSize;
+}
 
 export async function startJobs({ pool }: Database, log: Log): Promise<Jobs> {
-    const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) }, schedule: false });
+    const boss = new PgBoss({
+        db: { executeSql: (text, values) => pool.query(text, values) },
+        schedule: false,
+        // Maintenance is what hands a dead server's jobs back to the queue.
+        maintenanceIntervalSeconds: 5
+    });
     boss.on('error', (err) => log.warn({ err }, 'job queue error'));
     await boss.start();
+    const workers = createChores(log);
+    let stopping = false;
     return {
-        add: (db, name, jobs, options) =>
-            boss.insert(
-                jobs.map((data) => ({ name, data, ...RETRIES, ...options })),
-                { db: { executeSql: (text, values) => db.executeQuery(CompiledQuery.raw(text, values)) } }
-            ),
-        work: async (name, batchSize, handle) => {
-            await boss.createQueue(name);
-            await boss.work(name, { batchSize, pollingIntervalSeconds: 0.5 }, handle);
+        add: async (db, queue, jobs, options) => {
+            if (jobs.length > 0) await insertJobs(db, queue, JSON.stringify(jobs), options?.startAfter ?? null);
         },
-        stop: () => boss.stop({ graceful: true, wait: true, timeout: 5000 })
+        // pg-boss's own worker pauses even after a full batch, and fails or completes a batch only as a whole.
+        work: async (queue, batchSize, handle) => {
+            await boss.createQueue(queue);
+            workers.repeat(`${queue} jobs`, POLL_MS, async () => {
+                while (!stopping && (await runBatch(boss, queue, batchSize, handle)));
+            });
+        },
+        stop: async () => {
+            stopping = true;
+            await workers.stop();
+            await boss.stop({ graceful: false, wait: true });
+        }
     };
 }
