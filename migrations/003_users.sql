@@ -16,9 +16,30 @@ create table sessions (
     id uuid primary key default gen_random_uuid(),
     user_id uuid not null references users,
     push_token text unique,
-    created_at timestamptz(3) not null default now()
+    -- Hashes of the newest refresh token and of the one before it.
+    refresh_hash bytea,
+    previous_refresh_hash bytea,
+    created_at timestamptz(3) not null default now(),
+    expires_at timestamptz(3) not null default now() + interval '60 days'
 );
 create index sessions_user on sessions (user_id);
+
+create function notice_session_ended() returns trigger language plpgsql as $$
+begin
+    insert into change_notices (topic, subject_id) values ('session_ended', old.id);
+    return null;
+end $$;
+create trigger session_ended after delete on sessions for each row execute function notice_session_ended();
+
+-- The destination and the code are both keyed hashes, so this table holds nothing personal.
+create table sign_in_codes (
+    destination_hash bytea primary key,
+    code_hash bytea,
+    tries int not null default 0,
+    sent_at timestamptz(3) not null default now(),
+    day_started_at timestamptz(3) not null default now(),
+    sent_today int not null default 1
+);
 
 create table deletion_requests (
     id uuid primary key default new_id(),

@@ -1,4 +1,5 @@
 import express, { type Express } from 'express';
+import { admitCall } from './middleware/admission.middleware';
 import { answerWithError } from './middleware/error.middleware';
 import { mountApi } from './routes/api.routes';
 import { mountMedia } from './routes/media.routes';
@@ -10,6 +11,7 @@ import { Refusal } from './services/refusal';
 export function assembleApp(context: Context): Express {
     const app = express();
     app.disable('x-powered-by');
+    app.use(admitCall(context));
     mountApi(app, context);
     mountMedia(app, context);
     mountWebApp(app);

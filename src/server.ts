@@ -7,10 +7,12 @@ import { createLog } from './config/log';
 import { migrate } from './config/migrations';
 import { loadSigningKey } from './config/secrets';
 import type { Settings } from './config/settings';
+import { createCodeSenders } from './gateways/code.gateway';
 import { createLiveServer } from './gateways/live.gateway';
 import { listen } from './listener';
 import { startBackgroundWork } from './services/background';
 import type { Context } from './services/context';
+import { createCounters } from './services/limit/allowances';
 import { addSampleMarket } from './services/sample/sample-market.service';
 import { createCallerLoader } from './services/session/session-read.service';
 
@@ -43,7 +45,9 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
             chores,
             live: createLiveServer(),
             signingKey: await loadSigningKey(settings.DATA_DIR),
-            callers: createCallerLoader(db)
+            callers: createCallerLoader(db),
+ counters: createCounters(),
+ codeSenders: createCodeSenders(settings)
         };
         await startBackgroundWork(context);
         if (isNew && !settings.DATABASE_URL && settings.SAMPLE_DATA) await addSampleMarket(context);

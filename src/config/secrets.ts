@@ -1,4 +1,4 @@
-import { createSecretKey, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
+import { createHmac, createSecretKey, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -22,4 +22,9 @@ export async function loadSigningKey(dataDir: string): Promise<KeyObject> {
         randomBytes(32).toString('hex')
     );
     return createSecretKey(secret, 'hex');
+}
+
+/** `purpose` keeps a hash made for one use from passing as another's. */
+export function keyedHash(key: KeyObject, purpose: string, text: string): Buffer {
+    return createHmac('sha256', key).update(`${purpose}\n${text}`).digest();
 }

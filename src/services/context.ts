@@ -4,7 +4,9 @@ import type { Queries } from '../config/database';
 import type { Jobs } from '../config/jobs';
 import type { Log } from '../config/log';
 import type { Settings } from '../config/settings';
+import type { CodeSenders } from '../gateways/code.gateway';
 import type { LiveServer } from '../gateways/live.gateway';
+import type { Counters } from './limit/allowances';
 import type { CallerLoader } from './session/session-read.service';
 
 /** What a running server holds. Services are plain functions that take it first. */
@@ -17,4 +19,6 @@ export interface Context {
     live: LiveServer;
     signingKey: KeyObject;
     callers: CallerLoader;
+    counters: Counters;
+    codeSenders: CodeSenders;
 }

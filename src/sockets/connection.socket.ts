@@ -1,20 +1,26 @@
-import { rooms } from '../gateways/live.gateway';
+import { rooms, type LiveSocket } from '../gateways/live.gateway';
+import { callerOf } from '../middleware/session.middleware';
 import type { Context } from '../services/context';
 import { asRefusal } from '../services/failure';
+import { spendAllowance } from '../services/limit/limit.service';
 import { Refusal } from '../services/refusal';
-import { callerOfToken } from '../services/session/session-read.service';
 import { handleChat } from './chat.socket';
 import { followFeed } from './feed.socket';
 
+async function admit(context: Context, socket: LiveSocket): Promise<void> {
+    const { auth } = socket.handshake;
+    // The app always names a token, so one that has none to give never passes as the website's user.
+    const bearer = 'token' in auth ? (typeof auth.token === 'string' ? auth.token : '') : undefined;
+    const caller = await callerOf(context, socket.request, bearer);
+    if (!caller) throw new Refusal('signed_out');
+    await spendAllowance(context, 'reads', caller.userId);
+    socket.data = { userId: caller.userId, sessionId: caller.sessionId };
+}
+
 export function acceptSockets(context: Context): void {
     context.live.use((socket, next) => {
-        const admit = async (): Promise<void> => {
-            const caller = await callerOfToken(context, String(socket.handshake.auth.token));
-            if (!caller) throw new Refusal('signed_out');
-            socket.data = { userId: caller.userId, sessionId: caller.sessionId };
-        };
         // The client reads the refusal's code as the error's message.
-        admit().then(
+        admit(context, socket).then(
             () => next(),
             (error: unknown) => next(asRefusal(error, context.log))
         );

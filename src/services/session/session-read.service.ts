@@ -2,7 +2,7 @@ import DataLoader from 'dataloader';
 import type { Queries } from '../../config/database';
 import { statement } from '../../config/statement';
 import type { Context } from '../context';
-import { sessionIdOf } from './access-token';
+import { sessionIdOf, type TokenUse } from './access-token';
 import type { Caller } from './caller';
 
 export type CallerLoader = DataLoader<string, Caller | null>;
@@ -12,7 +12,7 @@ const selectCallers = statement<[sessionIds: readonly string[]], Caller>(`
     from sessions s
     join users u on u.id = s.user_id
     left join merchants m on m.user_id = s.user_id
-    where s.id = any ($1::uuid[])`);
+    where s.id = any ($1::uuid[]) and s.expires_at > now()`);
 
 /** Calls that arrive together share one query. Nothing is cached, so a sign-out or suspension holds at once. */
 export function createCallerLoader(db: Queries): CallerLoader {
@@ -23,7 +23,7 @@ export function createCallerLoader(db: Queries): CallerLoader {
     return new DataLoader(loadCallers, { cache: false, batchScheduleFn: setImmediate });
 }
 
-export async function callerOfToken(context: Context, accessToken: string): Promise<Caller | null> {
-    const sessionId = sessionIdOf(context.signingKey, accessToken);
+export async function callerOfToken(context: Context, token: string, use: TokenUse): Promise<Caller | null> {
+    const sessionId = sessionIdOf(context.signingKey, token, use);
     return sessionId ? context.callers.load(sessionId) : null;
 }
