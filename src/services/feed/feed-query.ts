@@ -1,0 +1,99 @@
+import { pageSql } from '../paging';
+import { feedItemSql, FROM_MY_OFFER, IS_PRICED, IS_SKIPPED, MATCHES_HALF } from './feed-sql';
+
+/** What decides the text of a feed query. Everything else is a value. */
+export interface FeedShape {
+    skipped: boolean;
+    searching: boolean;
+    halves: boolean;
+    unpriced: boolean;
+    /** Rows to fetch. A literal, since PostgreSQL plans a limit that it cannot see as a tenth of all rows. */
+    rows: number;
+}
+
+export type FeedValues = [
+    merchantId: string,
+    brandId: string | null,
+    beforeTime: string,
+    beforeId: string,
+    limit: number,
+    ...tsquery: string[]
+];
+
+// A value inside a subquery is hidden from the planner, so it keeps one plan instead of making a new one for
+// each call, which would take longer than running it.
+const BEFORE_TIME = '(select $3::timestamptz)';
+const BEFORE = `(${BEFORE_TIME}, (select $4::uuid))`;
+const BRANDS = 'coalesce((select array[$2::text] where $2 is not null), m.brand_ids)';
+const MATCHES_SEARCH = 'r.search @@ (select $6::tsquery)';
+
+const MY_OFFER = `(select row_to_json(glance) from (select o.id, o.price, o.status ${FROM_MY_OFFER}) glance)`;
+
+function newest(rows: number, conditions: string, source = 'part_requests'): string {
+    return `
+        select r.id, r.expires_at as time from ${source} r
+        where ${conditions} and (r.expires_at, r.id) < ${BEFORE}
+        order by r.expires_at desc, r.id desc limit ${rows}`;
+}
+
+/** A page from each brand's end of the index, then the newest of those. */
+function byBrand(rows: number, filters: string): string {
+    return `
+        select r.* from unnest(${BRANDS}) brand, lateral (${newest(rows, `r.brand_id = brand and ${filters}`)}) r
+        order by time desc, id desc limit ${rows}`;
+}
+
+function byHalf(rows: number, filters: string): string {
+    return `
+        select distinct r.* from merchant_halves h, lateral (${newest(rows, `half_matches(h, r) and ${filters}`)}) r
+        where h.merchant_id = m.user_id and h.brand_id = any (${BRANDS})
+        order by time desc, id desc limit ${rows}`;
+}
+
+/** The matches of one day after another, until the page is full. */
+function byDay(rows: number, filters: string): string {
+    const latest = `
+        select max((select max(r.expires_at) from part_requests r
+            where r.brand_id = brand and request_is_open(r) and r.expires_at <= ${BEFORE_TIME}))
+        from unnest(${BRANDS}) brand`;
+    // The fence leaves the planner no index but the search index, and spares the filters the rows past the page.
+    const matches = `
+        select r.* from part_requests r
+        where r.status = 'open' and ${MATCHES_SEARCH} and array[r.brand_id] && ${BRANDS}
+            and array[day_number(r.expires_at)] @> array[days.day]
+        order by r.expires_at desc, r.id desc offset 0`;
+    return `
+        select r.* from generate_series(day_number((${latest})), day_number(now()), -1) with ordinality days (day, place),
+            lateral (${newest(rows, filters, `(${matches})`)}) r
+        order by days.place limit ${rows}`;
+}
+
+/** The one set aside last comes first. */
+function bySkip(rows: number, filters: string): string {
+    return `
+        select s.request_id as id, s.skipped_at as time from request_skips s
+        where s.merchant_id = m.user_id and (s.skipped_at, s.request_id) < ${BEFORE} and exists (
+            select from part_requests r
+            where r.id = s.request_id and r.brand_id = any (${BRANDS}) and ${filters} offset 0)
+        order by s.skipped_at desc, s.request_id desc limit ${rows}`;
+}
+
+/** The ids and times of a page, through the index that suits the narrowest filter. */
+function choosePage({ skipped, searching, halves, unpriced, rows }: FeedShape): string {
+    const filters = (...more: (string | false)[]): string =>
+        ['merchant_sees(m, r)', ...more, unpriced && `not ${IS_PRICED}`].filter(Boolean).join(' and ');
+    const notSkipped = `not ${IS_SKIPPED}`;
+    if (skipped) return bySkip(rows, filters(searching && MATCHES_SEARCH, halves && MATCHES_HALF));
+    if (searching) return byDay(rows, filters(halves && MATCHES_HALF, notSkipped));
+    return (halves ? byHalf : byBrand)(rows, filters(notSkipped));
+}
+
+/** Takes FeedValues. Only the rows of the page are read in full. */
+export function feedSql(shape: FeedShape): string {
+    const rows = `
+        select page.id, page.time,
+            (select ${feedItemSql(MATCHES_HALF, MY_OFFER)}::text from part_requests r where r.id = page.id) as item
+        from merchants m, lateral (${choosePage(shape)}) page
+        where m.user_id = $1`;
+    return pageSql(rows, '$5::integer');
+}

@@ -1,0 +1,35 @@
+import type { InputOf } from '@contract/endpoints/endpoint';
+import type { requestEndpoints } from '@contract/endpoints/request';
+import { limits } from '@contract/limits';
+import type { Page } from '@contract/records/common';
+import type { FeedItem } from '@contract/records/request';
+import { statement } from '../../config/statement';
+import type { Context } from '../context';
+import type { JsonText } from '../json-text';
+import { pageText, positionOf, type PageRow } from '../paging';
+import type { Caller } from '../session/caller';
+import { feedSql, type FeedShape, type FeedValues } from './feed-query';
+
+type FeedStatement = ReturnType<typeof statement<FeedValues, PageRow>>;
+
+// There are 32 shapes, of which a handful are common.
+const statements = new Map<string, FeedStatement>();
+
+function statementFor(shape: FeedShape): FeedStatement {
+    const key = Object.values(shape).join();
+    const select = statements.get(key) ?? statement<FeedValues, PageRow>(feedSql(shape));
+    statements.set(key, select);
+    return select;
+}
+
+export async function readFeed(
+    context: Context,
+    caller: Caller,
+    { brandId, q, skipped, halves, unpriced, cursor, limit }: InputOf<typeof requestEndpoints.readFeed>
+): Promise<JsonText<Page<FeedItem>>> {
+    const { time, id } = positionOf(cursor);
+    const search: string[] = [];
+    const rows = (limit <= limits.page.usual ? limits.page.usual : limits.page.max) + 1;
+    const select = statementFor({ skipped, searching: search.length > 0, halves, unpriced, rows });
+    return pageText(await select(context.db, caller.userId, brandId ?? null, time, id, limit, ...search));
+}
