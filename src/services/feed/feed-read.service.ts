@@ -7,6 +7,7 @@ import { statement } from '../../config/statement';
 import type { Context } from '../context';
 import type { JsonText } from '../json-text';
 import { pageText, positionOf, type PageRow } from '../paging';
+import { compileSearch } from '../search/search.service';
 import type { Caller } from '../session/caller';
 import { feedSql, type FeedShape, type FeedValues } from './feed-query';
 
@@ -28,7 +29,8 @@ export async function readFeed(
     { brandId, q, skipped, halves, unpriced, cursor, limit }: InputOf<typeof requestEndpoints.readFeed>
 ): Promise<JsonText<Page<FeedItem>>> {
     const { time, id } = positionOf(cursor);
-    const search: string[] = [];
+    const tsquery = q && compileSearch(q).tsquery;
+    const search = tsquery ? [tsquery] : [];
     const rows = (limit <= limits.page.usual ? limits.page.usual : limits.page.max) + 1;
     const select = statementFor({ skipped, searching: search.length > 0, halves, unpriced, rows });
     return pageText(await select(context.db, caller.userId, brandId ?? null, time, id, limit, ...search));

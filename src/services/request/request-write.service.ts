@@ -5,9 +5,11 @@ import type { Queries } from '../../config/database';
 import { statement } from '../../config/statement';
 import type { Context } from '../context';
 import { announceRequestOpened } from '../feed/feed-live.service';
+import { spendAllowance } from '../limit/limit.service';
 import { attachPhotos } from '../media/photo-write.service';
 import { requireActiveBrands } from '../reference/brand.service';
 import { found } from '../refusal';
+import { modelKeyOf, searchVectorOf, sectionOfPart } from '../search/search.service';
 import type { Caller } from '../session/caller';
 
 export type NewRequest = InputOf<typeof requestEndpoints.postRequest>;
@@ -41,8 +43,14 @@ export async function postRequest(
     const repeat = await firstResult(db, userId, input.clientId);
     if (repeat) return repeat;
     await requireActiveBrands(db, [input.brandId], 'brandId');
+    await spendAllowance(context, 'partRequests', userId);
 
-    const fields = { ...input, search: '', modelKey: input.model.toLowerCase(), section: 'either' };
+    const fields = {
+        ...input,
+        search: searchVectorOf(input),
+        modelKey: modelKeyOf(input.model),
+        section: sectionOfPart(input.partName)
+    };
     const request = await db.transaction().execute(async (tx) => {
         const [row] = await insertRequest(tx, userId, JSON.stringify(fields));
         if (row) await attachPhotos(tx, userId, input.photoUrls, { requestId: row.request.id });

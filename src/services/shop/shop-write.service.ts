@@ -6,6 +6,7 @@ import { statement } from '../../config/statement';
 import type { Context } from '../context';
 import { requireActiveBrands } from '../reference/brand.service';
 import { found, Refusal } from '../refusal';
+import { modelKeyOf } from '../search/search.service';
 import type { Caller } from '../session/caller';
 import { readShop } from './shop-read.service';
 
@@ -36,7 +37,7 @@ async function requireChoosableBrands(db: Queries, change: ShopChange, before?: 
 }
 
 async function replaceHalves(db: Queries, userId: string, halves: Half[]): Promise<void> {
-    const rows = halves.map((half, position) => ({ ...half, position, modelKey: half.model.toLowerCase() }));
+    const rows = halves.map((half, position) => ({ ...half, position, modelKey: modelKeyOf(half.model) }));
     await deleteHalves(db, userId);
     await insertHalves(db, userId, JSON.stringify(rows));
 }
