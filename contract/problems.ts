@@ -19,6 +19,10 @@ const problems = {
         ar: 'السعر لازم يكون من 1 لحد 10,000,000 جنيه.'
     },
     warranty_range: { en: 'The warranty must be from 0 to 365 days.', ar: 'الضمان لازم يكون من 0 لحد 365 يوم.' },
+    status_with_terms: {
+        en: 'Change the terms or the status, not both at once.',
+        ar: 'غيّر تفاصيل العرض أو حالته، مش الاتنين مع بعض.'
+    },
     year_digits: { en: 'Type the year in four digits, such as 2015.', ar: 'اكتب السنة أربع أرقام، زي 2015.' },
     year_range: { en: 'The year must be from 1970 to {n}.', ar: 'السنة لازم تكون من 1970 لحد {n}.' },
     year_order: { en: 'The last year cannot come before the first.', ar: 'آخر سنة ما ينفعش تكون قبل أول سنة.' },

@@ -15,7 +15,13 @@ export const offerTermsInput = z.object({
     photoUrls: photoUrls.optional()
 });
 
-const offerChange = offerTermsInput.partial().extend({ status: choice(['withdrawn', 'sold', 'not_sold']).optional() });
+const offerChange = offerTermsInput
+    .partial()
+    .extend({ status: choice(['withdrawn', 'sold', 'not_sold']).optional() })
+    .refine(({ status, ...terms }) => !status || Object.keys(terms).length === 0, {
+        path: ['status'],
+        error: 'status_with_terms'
+    });
 
 export const offerEndpoints = {
     priceRequest: {
