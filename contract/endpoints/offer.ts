@@ -60,7 +60,7 @@ export const offerEndpoints = {
     readPriceGuide: {
         method: 'get',
         path: '/requests/:id/price-guide',
-        summary: 'His last price for this part, and what others ask',
+        summary: 'His last price for this part, and the range of its public listings',
         access: 'approved',
         reply: priceGuide
     },
