@@ -2,6 +2,7 @@ import type { Account, User } from '@contract/records/account';
 import type { Queries } from '../../config/database';
 import { statement } from '../../config/statement';
 import { found } from '../refusal';
+import { readShop } from '../shop/shop-read.service';
 
 const selectUser = statement<[id: string], User>(`
     select id, role, name, phone, email, language, iso_time(created_at) as created_at from users where id = $1`);
@@ -11,7 +12,7 @@ const updateUser = statement<[id: string, name?: string, language?: string], nev
 );
 
 export async function readAccount(db: Queries, userId: string): Promise<Account> {
-    const [[user], merchant] = await Promise.all([selectUser(db, userId), null]);
+    const [[user], merchant] = await Promise.all([selectUser(db, userId), readShop(db, userId)]);
     return { user: found(user), merchant };
 }
 
