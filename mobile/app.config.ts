@@ -4,7 +4,7 @@ const config: ExpoConfig = {
     name: 'Spare Parts Market',
     slug: 'spare-parts-marketplace',
     userInterfaceStyle: 'automatic',
-    web: { output: 'single' },
+    web: { output: 'single', favicon: './assets/favicon.png' },
     experiments: { baseUrl: '/app' }
 };
 

@@ -2,7 +2,7 @@ import { followChangeNotices } from './change-notices';
 import type { Context } from './context';
 import { startFeedWork } from './feed/feed.worker';
 import { startMediaWork } from './media/media.worker';
-import { announceOffer } from './offer/offer-notice.service';
+import { announceOffer, announceRequestClosed } from './offer/offer-notice.service';
 import { startPushWork } from './push/push.worker';
 import { startSearchWork } from './search/search.worker';
 import { closeSessionSockets } from './session/session-notice.service';
@@ -17,6 +17,7 @@ export async function startBackgroundWork(context: Context): Promise<void> {
     followChangeNotices(context, {
         session_ended: closeSessionSockets,
         shop_changed: announceShopChange,
-        offer_changed: announceOffer
+        offer_changed: announceOffer,
+        request_closed: announceRequestClosed
     });
 }

@@ -1,4 +1,5 @@
 import { clientOf, succeeded } from './client';
+import { skipResendWait } from './sign-in';
 import { eventually } from './wait';
 
 let phonesUsed = 0;
@@ -15,6 +16,7 @@ function printedCodes(server, identifier) {
 /** Runs `ask`, then gives the code that the trial server printed for it. */
 export async function codeAfter(server, identifier, ask) {
     const earlier = printedCodes(server, identifier).length;
+    if (earlier > 0) await skipResendWait(server);
     await ask();
     return eventually(() => printedCodes(server, identifier)[earlier]);
 }

@@ -11,6 +11,6 @@ export function usePhotoSource(url: string): ImageSource | null {
     return useMemo(() => {
         if (ON_THIS_PHONE.test(url)) return { uri: url };
         if (!url.startsWith('/media/')) return null;
-        return { uri: addressOf(url), cacheKey: url, headers: token ? { Authorization: `Bearer ${token}` } : {} };
+        return { uri: addressOf(url), cacheKey: url, headers: { Authorization: `Bearer ${token ?? ''}` } };
     }, [url, token]);
 }

@@ -1,0 +1,28 @@
+<!doctype html>
+<html lang="ar">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+        <meta name="color-scheme" content="light dark" />
+        <meta name="robots" content="noindex" />
+        <title>%WEB_TITLE%</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+                margin: 0;
+            }
+            body {
+                overflow: hidden;
+            }
+            #root {
+                display: flex;
+            }
+        </style>
+    </head>
+    <body>
+        <noscript>التطبيق محتاج JavaScript. This app needs JavaScript.</noscript>
+        <div id="root"></div>
+    </body>
+</html>
