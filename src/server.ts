@@ -9,6 +9,7 @@ import { loadSigningKey } from './config/secrets';
 import type { Settings } from './config/settings';
 import { createCodeSenders } from './gateways/code.gateway';
 import { createLiveServer } from './gateways/live.gateway';
+import { connectRedis } from './gateways/redis.gateway';
 import { listen } from './listener';
 import { startBackgroundWork } from './services/background';
 import type { Context } from './services/context';
@@ -34,6 +35,8 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
         closers.push(database.close);
         const { db } = database;
         const { isNew } = await migrate(db);
+        const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL, log) : undefined;
+        if (redis) closers.push(redis.close);
         const jobs = await startJobs(database, log);
         const chores = createChores(log);
         closers.push(jobs.stop, chores.stop);
@@ -43,11 +46,11 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
             db,
             jobs,
             chores,
-            live: createLiveServer(),
+            live: createLiveServer(redis),
             signingKey: await loadSigningKey(settings.DATA_DIR),
             callers: createCallerLoader(db),
- counters: createCounters(),
- codeSenders: createCodeSenders(settings)
+            counters: createCounters(redis),
+            codeSenders: createCodeSenders(settings)
         };
         await startBackgroundWork(context);
         if (isNew && !settings.DATABASE_URL && settings.SAMPLE_DATA) await addSampleMarket(context);

@@ -1,8 +1,16 @@
 import type { Settings } from '../config/settings';
 import { startServer } from '../server';
+import { bannerOf } from './banner';
 
 export async function serve(settings: Settings): Promise<void> {
-    const { url, stop } = await startServer(settings);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop().then(() => process.exit(0)));
-    console.log(`Website: ${url}\nMerchant app: ${url}/app`);
+    const server = await startServer(settings);
+    // Under npm, Ctrl-C arrives twice, and the second must not cut the first one's work short.
+    const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+    try {
+        console.log(await bannerOf(server));
+        await signalled;
+    } finally {
+        await server.stop();
+    }
+    process.exit(0);
 }

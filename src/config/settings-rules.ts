@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { isUnixSocket, staysOnMachine } from './addresses';
+import { isPrivateAddress, isUnixSocket, listensEverywhere, staysOnMachine } from './addresses';
 import type { Settings } from './settings';
 
 type Rule = (settings: Settings) => string | false | undefined;
@@ -16,8 +16,11 @@ function checkDatabase({ DATABASE_URL }: Settings): string | false {
     try {
         // The driver says where it would connect, since `?host=` and PGHOST outrank what the address seems to say.
         const { host, ssl } = new pg.Client(DATABASE_URL);
-        const verified = ssl && new URLSearchParams(DATABASE_URL.split('?')[1]).getAll('sslmode').at(-1) === 'verify-full';
-        return !staysOnMachine(host) && !verified && 'DATABASE_URL: a database on another host needs sslmode=verify-full';
+        const verified =
+            ssl && new URLSearchParams(DATABASE_URL.split('?')[1]).getAll('sslmode').at(-1) === 'verify-full';
+        return (
+            !staysOnMachine(host) && !verified && 'DATABASE_URL: a database on another host needs sslmode=verify-full'
+        );
     } catch {
         return 'DATABASE_URL: must be an address such as postgres://user:password@host/name, naming only readable files';
     }
@@ -53,6 +56,10 @@ const everywhere: Rule[] = [
         isUnixSocket(settings.HOST) &&
         !settings.TRUSTED_PROXIES?.(undefined) &&
         'TRUSTED_PROXIES: must include unix when HOST is a socket',
+    ({ HOST, TLS_CERT }) =>
+        !TLS_CERT &&
+        ![staysOnMachine, listensEverywhere, isPrivateAddress].some((is) => is(HOST)) &&
+        'HOST: the local CA covers only localhost and private addresses. Set TLS_CERT and TLS_KEY',
     checkDatabase,
     checkRedis,
     checkMail,

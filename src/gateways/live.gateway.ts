@@ -1,6 +1,8 @@
 import { Server, type Socket } from 'socket.io';
 import { limits } from '@contract/limits';
 import type { ClientEvents, ServerEvents } from '@contract/socket';
+import { adapterOver } from './redis-adapter.gateway';
+import type { Redis } from './redis.gateway';
 
 interface SocketIdentity {
     userId: string;
@@ -17,6 +19,12 @@ export const rooms = {
 };
 
 /** Services emit through this after their transaction commits. */
-export function createLiveServer(): LiveServer {
-    return new Server({ transports: ['websocket'], maxHttpBufferSize: limits.jsonBytes, serveClient: false });
+export function createLiveServer(redis?: Redis): LiveServer {
+    return new Server({
+        transports: ['websocket'],
+        maxHttpBufferSize: limits.jsonBytes,
+        connectTimeout: 10_000,
+        serveClient: false,
+        ...(redis && { adapter: adapterOver(redis) })
+    });
 }

@@ -3,6 +3,7 @@ import type { Context } from '../services/context';
 import type { AllowanceKind } from '../services/limit/allowances';
 import { spendAllowance } from '../services/limit/limit.service';
 import { Refusal } from '../services/refusal';
+import { cutOffHugeBody } from './body-size';
 import { arrivedOverTls, clientAddressOf, comesFromAnotherSite } from './connection';
 import { identifyCaller } from './session.middleware';
 
@@ -23,10 +24,13 @@ function userAllowanceFor(request: Request): AllowanceKind {
 /** What every route needs before it runs: TLS, a write from our own pages only, and a caller within his limits. */
 export function admitCall(context: Context): RequestHandler {
     const { settings } = context;
-    return async (request, _response, next) => {
+    return async (request, response, next) => {
+        cutOffHugeBody(request, response);
         if (!arrivedOverTls(settings, request)) throw new Refusal('tls_required');
         if (!isRead(request) && comesFromAnotherSite(settings, request)) throw new Refusal('forbidden');
         if (isRead(request) && PHOTO_OR_FILE.test(request.path)) return next();
+        // A route whose reply is the same for everyone says so itself.
+        response.setHeader('Cache-Control', 'no-store');
         const caller = await identifyCaller(context, request);
         if (caller) await spendAllowance(context, userAllowanceFor(request), caller.userId);
         else await spendAllowance(context, 'visits', clientAddressOf(settings, request));

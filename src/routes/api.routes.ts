@@ -1,5 +1,6 @@
+import { promisify } from 'node:util';
 import compression from 'compression';
-import express, { type Express, type Request, type RequestHandler } from 'express';
+import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import { endpoints, type EndpointName, type Endpoints } from '@contract/endpoints';
 import type { Endpoint } from '@contract/endpoints/endpoint';
 import { recordId } from '@contract/input/fields';
@@ -30,14 +31,16 @@ const handlers: Partial<Controller<Endpoints>> = {
     ...shopController
 };
 
-const readJson = express.json({ limit: limits.jsonBytes });
+const readJson = promisify(express.json({ limit: limits.jsonBytes }));
 const compress = compression();
 
-function rawInput(endpoint: Endpoint, request: Request): unknown {
-    if (endpoint.method === 'get') return request.query;
+async function jsonBodyOf(request: Request, response: Response): Promise<unknown> {
     // `is` gives null without a body, and false for a body of another type.
     if (request.is('json') === false && request.headers['content-length'] !== '0')
         throw new Refusal('unsupported_type');
+    // The parser would wait for the whole body before it refused.
+    if (Number(request.headers['content-length']) > limits.jsonBytes) throw new Refusal('too_large');
+    await readJson(request, response);
     return request.body ?? {};
 }
 
@@ -46,11 +49,15 @@ function answer(context: Context, endpoint: Endpoint, handle: Handler<Endpoint>)
         const caller = await identifyCaller(context, request);
         requireAccess(caller, endpoint.access);
         const id = request.params.id === undefined ? '' : found(recordId.safeParse(request.params.id).data);
-        const input = endpoint.input && parseOrRefuse(endpoint.input, rawInput(endpoint, request));
+        const input =
+            endpoint.input &&
+            parseOrRefuse(
+                endpoint.input,
+                endpoint.method === 'get' ? request.query : await jsonBodyOf(request, response)
+            );
         if (endpoint.creates) response.status(201);
         const reply = await handle(context, { caller, input, id, request, response } as Call<Endpoint>);
         const text = reply instanceof JsonText ? reply.text : JSON.stringify(reply);
-        response.setHeader('Cache-Control', 'no-store');
         response.setHeader('Content-Type', 'application/json; charset=utf-8');
         response.end(text);
     };
@@ -60,7 +67,7 @@ export function mountApi(app: Express, context: Context): void {
     for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
         const handle = handlers[name as EndpointName] as Handler<Endpoint> | undefined;
         if (!handle) continue;
-        const before = endpoint.compressed ? [compress] : endpoint.method === 'get' ? [] : [readJson];
+        const before = endpoint.compressed ? [compress] : [];
         app[endpoint.method](endpoint.path, ...before, answer(context, endpoint, handle));
     }
 }

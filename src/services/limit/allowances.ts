@@ -1,4 +1,5 @@
 import { createCounter, type Counter } from '../../gateways/counter.gateway';
+import type { Redis } from '../../gateways/redis.gateway';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -17,7 +18,10 @@ export const allowances = {
 export type AllowanceKind = keyof typeof allowances;
 export type Counters = Record<AllowanceKind, Counter>;
 
-export function createCounters(): Counters {
-    const counters = Object.entries(allowances).map(([kind, { windowMs }]) => [kind, createCounter(windowMs)]);
+export function createCounters(redis?: Redis): Counters {
+    const counters = Object.entries(allowances).map(([kind, { windowMs }]) => [
+        kind,
+        createCounter(kind, windowMs, redis)
+    ]);
     return Object.fromEntries(counters) as Counters;
 }
