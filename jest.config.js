@@ -7,14 +7,14 @@ const onNode = {
     roots: ['<rootDir>/contract', '<rootDir>/src', '<rootDir>/tests']
 };
 
-const inBrowser = '<rootDir>/tests/{browser,acceptance}/**/*.test.ts';
+const inBrowser = ['browser', 'acceptance'].map((folder) => `<rootDir>/tests/${folder}/`);
 
 module.exports = {
     globalSetup: '<rootDir>/tests/support/global-setup.ts',
     testTimeout: 90_000,
     maxWorkers: 2,
     projects: [
-        { ...onNode, displayName: 'server', testMatch: ['**/*.test.{ts,tsx}', `!${inBrowser}`] },
-        { ...onNode, displayName: 'browser', testMatch: [inBrowser] }
+        { ...onNode, displayName: 'server', testMatch: ['**/*.test.{ts,tsx}'], testPathIgnorePatterns: inBrowser },
+        { ...onNode, displayName: 'browser', testMatch: ['**/*.test.ts'], roots: inBrowser }
     ]
 };

@@ -1,2 +1,3 @@
-/** Crashlytics has no web version. React has already put the error in the browser's console. */
-export const reportCrash: (error: Error) => Promise<void> = () => Promise.resolve();
+// Crashlytics has no web version. The browser's console already shows each error.
+export const startCrashReports = (): void => undefined;
+export const reportCrash: (error: Error) => void = () => undefined;

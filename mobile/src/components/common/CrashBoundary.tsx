@@ -13,7 +13,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
     }
 
     override componentDidCatch(error: Error): void {
-        void reportCrash(error);
+        reportCrash(error);
     }
 
     override render(): ReactNode {
