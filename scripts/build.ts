@@ -52,7 +52,7 @@ function buildAppIfStale(): void {
     for (const file of APP_SOURCES.flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
     const sources = hash.digest('hex');
     if (existsSync(APP_STAMP) && readFileSync(APP_STAMP, 'utf8') === sources) return;
-    console.log('Building the merchant app for the web. This takes about a minute, once.');
+    console.error('Building the merchant app for the web. This takes about a minute, once.');
     execSync('npx expo export --platform web --output-dir ../dist/app', {
         cwd: 'mobile',
         stdio: ['ignore', 'ignore', 'inherit'],

@@ -15,8 +15,8 @@ export function temporaryFolder() {
 }
 
 /** Runs the command with only the given settings. */
-export function runCommand(settings, words = []) {
-    const child = spawn(process.execPath, [cliPath, ...words], { env: { PATH: process.env.PATH, ...settings } });
+export function runCommand(settings, words = [], command = cliPath) {
+    const child = spawn(process.execPath, [command, ...words], { env: { PATH: process.env.PATH, ...settings } });
     let printed = '';
     for (const stream of [child.stdout, child.stderr])
         stream.setEncoding('utf8').on('data', (text) => (printed += text));
@@ -24,7 +24,7 @@ export function runCommand(settings, words = []) {
 }
 
 /** The real server with an empty market. Pass `DATABASE_URL: ''` for the embedded database. */
-export async function startServer(overrides = {}) {
+export async function startServer(overrides = {}, command = cliPath) {
     const shared = process.env.TEST_POSTGRES_URL;
     const settings = {
         PORT: '0',
@@ -34,7 +34,7 @@ export async function startServer(overrides = {}) {
         DATABASE_URL: overrides.DATABASE_URL ?? (shared ? await createDatabase(shared) : ''),
         ...overrides
     };
-    const { child, output, exited } = runCommand(settings);
+    const { child, output, exited } = runCommand(settings, [], command);
     const address = () => /Website: +(\S+)/.exec(output())?.[1];
     await eventually(() => address() ?? child.exitCode, 60_000);
     const url = address();

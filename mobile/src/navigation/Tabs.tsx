@@ -14,7 +14,7 @@ import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 // The default height clips Arabic labels.
-const BAR_HEIGHT = 64;
+const BAR_HEIGHT = 66;
 
 function tab(label: string, icon: IconName): BottomTabNavigationOptions {
     return {
@@ -29,6 +29,7 @@ function tab(label: string, icon: IconName): BottomTabNavigationOptions {
                 centered
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.1}
+                style={{ lineHeight: 22 }}
             >
                 {label}
             </AppText>

@@ -31,7 +31,9 @@ export function CodeForm({ sent: { identifier, resendAt }, onCheck, onResend, on
                 form={form}
                 name="code"
                 label={t('account.code')}
-                hint={t('account.codeSent', { identifier: isolateLeftToRight(maskPhone(identifier)) })}
+                hint={t('account.codeSent', {
+                    identifier: isolateLeftToRight(maskPhone(identifier).replaceAll(' ', '\u00a0'))
+                })}
                 inputMode="numeric"
                 autoComplete="one-time-code"
                 autoFocus

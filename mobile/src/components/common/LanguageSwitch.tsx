@@ -1,24 +1,12 @@
 import type { ReactNode } from 'react';
-import { languages, type Bilingual } from '@contract/language';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLanguageStore } from '../../stores/language.store';
-import { Chip, ChipRow } from './Chip';
+import { Chip } from './Chip';
 
-const ownNames: Bilingual = { ar: 'عربي', en: 'English' };
+const otherThan = { ar: { language: 'en', name: 'English' }, en: { language: 'ar', name: 'عربي' } } as const;
 
+/** Names the other language in its own script, so that someone who cannot read this one finds it. */
 export function LanguageSwitch(): ReactNode {
-    const { t, language: current } = useLanguage();
-    return (
-        <ChipRow role="radiogroup" aria-label={t('account.language')}>
-            {languages.map((language) => (
-                <Chip
-                    key={language}
-                    role="radio"
-                    label={ownNames[language]}
-                    selected={language === current}
-                    onPress={() => useLanguageStore.setState({ language })}
-                />
-            ))}
-        </ChipRow>
-    );
+    const { language, name } = otherThan[useLanguage().language];
+    return <Chip label={name} onPress={() => useLanguageStore.setState({ language })} />;
 }

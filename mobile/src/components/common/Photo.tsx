@@ -13,5 +13,13 @@ interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
 export function Photo({ url, label = '', style, contentFit = 'cover' }: PhotoProps): ReactNode {
     const ground = { backgroundColor: usePalette().surfaceMuted };
     // The key keeps a recycled card from showing the last one's photo while its own loads.
-    return <Image key={url} source={usePhotoSource(url)} alt={label} contentFit={contentFit} style={[ground, style]} />;
+    return (
+        <Image
+            key={url}
+            source={usePhotoSource(url)}
+            accessibilityLabel={label}
+            contentFit={contentFit}
+            style={[ground, style]}
+        />
+    );
 }

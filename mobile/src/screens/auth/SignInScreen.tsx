@@ -36,7 +36,7 @@ export function SignInScreen(): ReactNode {
                     </View>
                     <View style={styles.middle}>
                         <View style={styles.ring}>
-                            <Image source={logo} alt="" style={styles.logo} />
+                            <Image source={logo} accessibilityLabel="" style={styles.logo} />
                         </View>
                         <AppText role="heading" size="display" bold centered color="onBrand">
                             {productName[language]}

@@ -1,0 +1,25 @@
+import { Agent } from 'node:https';
+import axios from 'axios';
+import { startServer } from '../../../../tests/support/server';
+import * as address from '../../constants/server';
+import { queryClient } from '../../services/query-cache';
+import { socket } from '../../services/socket';
+
+/** Starts the real server and points the app's HTTP client and socket at it. */
+export async function connectAppToServer() {
+    const server = await startServer();
+    address.serverUrl = server.url;
+    axios.defaults.adapter = 'http';
+    axios.defaults.proxy = false;
+    axios.defaults.httpsAgent = new Agent({ ca: server.ca });
+    socket.io.uri = server.url;
+    Object.assign(socket.io.opts, { ca: server.ca, transports: [require('socket.io-client').NodeWebSocket] });
+    // A timer for dropping unused queries would keep Jest from exiting.
+    const { queries, ...others } = queryClient.getDefaultOptions();
+    queryClient.setDefaultOptions({
+        ...others,
+        queries: { ...queries, gcTime: Infinity },
+        mutations: { ...others.mutations, gcTime: Infinity }
+    });
+    return server;
+}
