@@ -8,6 +8,7 @@ import { isUnixSocket, listensEverywhere } from './config/addresses';
 import type { Settings } from './config/settings';
 import { servesLocalProxy } from './config/settings-rules';
 import { StartupError } from './config/startup-error';
+import type { Credentials } from './config/tls/credentials';
 import { createSecureServer } from './config/tls/secure-server';
 import type { Context } from './services/context';
 import { acceptSockets } from './sockets/connection.socket';
@@ -66,11 +67,10 @@ async function drain(server: Server, { live }: Context): Promise<void> {
     server.closeAllConnections();
 }
 
-export async function listen(context: Context): Promise<Listener> {
+/** Without credentials it serves plain HTTP, of which only a local proxy's is answered. */
+export async function listen(context: Context, credentials?: Credentials): Promise<Listener> {
     const { settings } = context;
-    const server = servesLocalProxy(settings)
-        ? createPlainServer(patience)
-        : await createSecureServer(context, patience);
+    const server = credentials ? createSecureServer(context, credentials, patience) : createPlainServer(patience);
     server.setTimeout(SILENCE_MS).on('request', assembleApp(context));
     acceptSockets(context, server);
     await bind(server, settings);

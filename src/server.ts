@@ -7,6 +7,8 @@ import { createLog } from './config/log';
 import { migrate } from './config/migrations';
 import { loadSigningKey } from './config/secrets';
 import type { Settings } from './config/settings';
+import { servesLocalProxy } from './config/settings-rules';
+import { loadCredentials } from './config/tls/secure-server';
 import { createCodeSenders } from './gateways/code.gateway';
 import { createLiveServer } from './gateways/live.gateway';
 import { connectRedis } from './gateways/redis.gateway';
@@ -30,6 +32,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     };
     try {
         await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
+        const credentials = servesLocalProxy(settings) ? undefined : await loadCredentials(settings);
         const log = createLog(settings);
         const database = await openDatabase(settings, log, startEmbeddedDatabase);
         closers.push(database.close);
@@ -54,7 +57,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
         };
         await startBackgroundWork(context);
         if (isNew && !settings.DATABASE_URL && settings.SAMPLE_DATA) await addSampleMarket(context);
-        const listener = await listen(context);
+        const listener = await listen(context, credentials);
         closers.push(listener.close);
         return { url: listener.url, context, stop };
     } catch (error) {

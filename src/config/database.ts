@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { EmbeddedDatabase } from './embedded-database';
 import type { Log } from './log';
 import type { Settings } from './settings';
+import { StartupError } from './startup-error';
 import { nameOfStatement } from './statement';
 import type { Tables } from './tables';
 
@@ -40,6 +41,10 @@ export async function openDatabase(
     pool.on('error', (err) => log.warn({ err }, 'idle database connection lost'));
     // A connection that breaks while in use fails its query; without a listener it would also end the process.
     pool.on('connect', (client) => client.on('error', () => undefined));
+    if (!embedded)
+        await pool.query('select 1').catch(({ message, code }: NodeJS.ErrnoException) => {
+            throw new StartupError(`DATABASE_URL: cannot connect (${message || code})`);
+        });
     const db = new Kysely<Tables>({
         dialect: new PostgresDialect({ pool: embedded ? pool : namingStatements(pool) }),
         plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })]

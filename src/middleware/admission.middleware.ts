@@ -8,7 +8,7 @@ import { arrivedOverTls, clientAddressOf, comesFromAnotherSite } from './connect
 import { identifyCaller } from './session.middleware';
 
 // One page asks for many of these.
-const PHOTO_OR_FILE = /^\/(?:media|app)\/|\.(?:css|js|woff2|svg|png|ico)$/;
+const PHOTO_OR_FILE = /^\/(?:media|app|static)\//;
 
 // Leaving must stay possible after the hour's writes are spent, and part requests and messages have their own allowance.
 const NOT_AN_ORDINARY_WRITE = /^\/(?:auth\/|deletion-requests$|requests$)/;

@@ -9,7 +9,7 @@ import { loadOperatorCertificate } from './operator-certificate';
 
 const CHECK_EVERY_MS = 3000;
 
-function loadCredentials({ TLS_CERT, TLS_KEY, PUBLIC_URL, DATA_DIR, HOST }: Settings): Promise<Credentials> {
+export function loadCredentials({ TLS_CERT, TLS_KEY, PUBLIC_URL, DATA_DIR, HOST }: Settings): Promise<Credentials> {
     return TLS_CERT && TLS_KEY
         ? loadOperatorCertificate(TLS_CERT, TLS_KEY, PUBLIC_URL)
         : loadLocalCertificate(DATA_DIR, HOST);
@@ -19,11 +19,12 @@ function loadCredentials({ TLS_CERT, TLS_KEY, PUBLIC_URL, DATA_DIR, HOST }: Sett
  * A renewed certificate serves new connections, and open ones go on. One that fails its checks is left aside.
  * The files are polled, since renewal tools swap symbolic links, which a file watcher misses.
  */
-export async function createSecureServer(
+export function createSecureServer(
     { settings, chores, log }: { settings: Settings; chores: Chores; log: Log },
+    first: Credentials,
     options: ServerOptions
-): Promise<Server> {
-    let inUse = await loadCredentials(settings);
+): Server {
+    let inUse = first;
     let lastProblem = '';
     const server = createServer({ ...options, ...tlsOptionsFor(inUse), handshakeTimeout: options.headersTimeout });
     chores.repeat('certificate', CHECK_EVERY_MS, async () => {
