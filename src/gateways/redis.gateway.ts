@@ -6,7 +6,6 @@ import type { Log } from '../config/log';
 export interface Redis {
     commands: RedisClientType;
     subscriptions: RedisClientType;
-    isUp: () => boolean;
     /** Undefined when Redis is away or does not answer in time. */
     attempt: <Value>(work: () => Promise<Value>) => Promise<Value | undefined>;
     close: () => Promise<void>;
@@ -47,13 +46,11 @@ export async function connectRedis(url: string, log: Log): Promise<Redis> {
     const signal = AbortSignal.timeout(FIRST_CONNECTION_MS);
     await Promise.allSettled(clients.map((client) => once(client, 'ready', { signal })));
 
-    const isUp = (): boolean => isConnected() && Date.now() >= restingUntil;
     return {
         commands,
         subscriptions,
-        isUp,
         attempt: async (work) => {
-            if (!isUp()) return undefined;
+            if (!isConnected() || Date.now() < restingUntil) return undefined;
             let timer: NodeJS.Timeout | undefined;
             const late = new Promise<never>((_, reject) => {
                 timer = setTimeout(() => reject(new Error('No answer in time')), ANSWER_MS);
