@@ -11,23 +11,28 @@ const problems = {
     price_required: { en: 'Type the price.', ar: 'اكتب السعر.' },
     price_fraction: { en: 'Whole pounds only, without piastres.', ar: 'السعر بالجنيه بس، من غير قروش.' },
     price_ambiguous: {
-        en: 'This could be {n} or a smaller amount with a fraction. Type the digits alone.',
-        ar: 'الرقم ده ممكن يبقى {n} أو مبلغ أصغر بكسر. اكتب الأرقام بس من غير نقطة أو فاصلة.'
+        en: 'This could be {n} or a smaller amount. Type the digits alone, without a dot or comma.',
+        ar: 'الرقم ده ممكن يبقى {n} أو مبلغ أصغر. اكتب الأرقام بس من غير نقطة أو فاصلة.'
     },
+    price_currency: { en: 'Type the price in Egyptian pounds.', ar: 'اكتب السعر بالجنيه المصري.' },
     price_range: {
         en: 'The price must be from 1 to 10,000,000 pounds.',
         ar: 'السعر لازم يكون من 1 لحد 10,000,000 جنيه.'
     },
     warranty_range: { en: 'The warranty must be from 0 to 365 days.', ar: 'الضمان لازم يكون من 0 لحد 365 يوم.' },
+    warranty_days: { en: 'Type the number of days, such as 14.', ar: 'اكتب عدد الأيام، زي 14.' },
     status_with_terms: {
         en: 'Change the terms or the status, not both at once.',
         ar: 'غيّر تفاصيل العرض أو حالته، مش الاتنين مع بعض.'
     },
     year_digits: { en: 'Type the year in four digits, such as 2015.', ar: 'اكتب السنة أربع أرقام، زي 2015.' },
+    year_single: { en: "Type one year: the car's own.", ar: 'اكتب سنة واحدة بس، سنة موديل العربية.' },
     year_range: { en: 'The year must be from 1970 to {n}.', ar: 'السنة لازم تكون من 1970 لحد {n}.' },
     year_order: { en: 'The last year cannot come before the first.', ar: 'آخر سنة ما ينفعش تكون قبل أول سنة.' },
     code_digits: { en: 'The code has 6 digits.', ar: 'الكود 6 أرقام.' },
     phone_short: { en: 'This number is too short.', ar: 'الرقم ده ناقص.' },
+    phone_long: { en: 'This is too long for one number.', ar: 'الرقم ده أطول من اللازم. اكتب رقم واحد بس.' },
+    phone_area_code: { en: 'Start with the area code, such as 02.', ar: 'اكتب كود المحافظة الأول، زي 02.' },
     phone_invalid: { en: 'This is not a phone number. Check its digits.', ar: 'رقم التليفون مش صحيح. راجع أرقامه.' },
     phone_landline: {
         en: 'A landline gets no SMS. Use a mobile number.',

@@ -1,7 +1,8 @@
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 // Controls, direction marks and zero-width spaces arrive with pasted text. Joiners stay: emoji need them.
 // eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const LINE_BREAKS = /\r\n?|[\v\f\x85\u2028\u2029]/g;
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 
 /** Arabic, Persian and full-width digits become 0-9. Each of those blocks starts at a multiple of 16. */
@@ -10,7 +11,7 @@ export function foldDigits(text: string): string {
 }
 
 export function cleanParagraphs(text: string): string {
-    return text.replace(INVISIBLE, '').replace(LONE_SURROGATES, '').normalize('NFC').trim();
+    return text.replace(LINE_BREAKS, '\n').replace(INVISIBLE, '').replace(LONE_SURROGATES, '').normalize('NFC').trim();
 }
 
 export function cleanLine(text: string): string {

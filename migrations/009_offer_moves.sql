@@ -175,8 +175,8 @@ begin
     end if;
     return null;
 end $$;
-create trigger follow_offer_move after update on offers for each row
-    when (old.status <> new.status or not same_terms(old, new)) execute function follow_offer_move();
+create trigger follow_offer_move after update on offers for each row when (old is distinct from new)
+    execute function follow_offer_move();
 
 create function end_request() returns trigger language plpgsql as $$
 begin

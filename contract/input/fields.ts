@@ -5,9 +5,11 @@ import { mediaUrlPattern } from '../media';
 import type { Problem } from '../problems';
 import { characterCount, cleanLine, cleanParagraphs, foldDigits } from '../text';
 import { readIdentifier, readPhone } from './contact';
-import { readSignInCode, readWarrantyDays, readYear } from './numbers';
+import { readSignInCode, readYear } from './numbers';
 import { readPrice } from './price';
 import type { Reading } from './reading';
+import { tidyVin } from './vin';
+import { readWarrantyDays } from './warranty';
 
 const missingOrInvalid = {
     error: ({ input }: { input?: unknown }): Problem => (input == null ? 'required' : 'invalid')
@@ -55,12 +57,7 @@ export const signInCode = typed(readSignInCode);
 export const identifier = typed(readIdentifier);
 export const phone = typed(readPhone);
 export const city = line(limits.city).transform((text) => cityIdOf(text) ?? text);
-export const vin = optionalText(limits.vin, (text) =>
-    foldDigits(cleanLine(text))
-        .replace(/ /g, '')
-        .replace(/[‐-―−]/g, '-')
-        .toUpperCase()
-);
+export const vin = optionalText(limits.vin, tidyVin);
 export const recordId = z.guid(missingOrInvalid).toLowerCase();
 export const clientId = z.string(missingOrInvalid).regex(/^[\x21-\x7e]{1,100}$/);
 export const brandId = z

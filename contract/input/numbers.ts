@@ -1,34 +1,22 @@
 import { limits } from '../limits';
-import { cleanLine, foldDigits } from '../text';
-import type { Reading } from './reading';
+import { plainText, type Reading } from './reading';
 
-function plain(typed: string | number): string {
-    return foldDigits(cleanLine(String(typed))).toLowerCase();
-}
+const YEAR_WORDS = /^(?:موديل|مديل|سنه|عام|م|model|year) ?:? ?| ?(?:م|ميلادي|موديل|model)$/g;
 
 export function readYear(typed: string | number): Reading<number> {
-    const text = plain(typed).replace(/^(?:موديل|model) ?| ?م$/g, '');
+    const text = plainText(typed);
     if (text === '') return { problem: 'required' };
-    if (!/^\d{4}$/.test(text)) return { problem: 'year_digits' };
-    const year = Number(text);
+    const digits = text.replace(YEAR_WORDS, '');
+    if (/^\d{4}\D+\d{2,4}$/.test(digits)) return { problem: 'year_single' };
+    if (!/^\d{4}$/.test(digits)) return { problem: 'year_digits' };
+    const year = Number(digits);
     const lastYear = new Date().getFullYear() + 1;
     return year >= limits.firstYear && year <= lastYear ? { value: year } : { problem: `year_range:${lastYear}` };
 }
 
-/** Empty means "not stated", which differs from 0, "no warranty". */
-export function readWarrantyDays(typed: string | number): Reading<number | null> {
-    const text = plain(typed);
-    if (text === '') return { value: null };
-    const digits = /^(-?\d+) ?(?:يوما?|[اأ]يام|days?)?$/.exec(text)?.[1];
-    if (digits === undefined) return { problem: 'not_a_number' };
-    const days = Number(digits);
-    const { min, max } = limits.warrantyDays;
-    return days >= min && days <= max ? { value: days } : { problem: 'warranty_range' };
-}
-
+/** The code alone, however it is spaced, or a pasted message that holds just one. */
 export function readSignInCode(typed: string | number): Reading<string> {
-    const digits = plain(typed).replace(/[ -]/g, '');
-    return /^\d+$/.test(digits) && digits.length === limits.code.digits
-        ? { value: digits }
-        : { problem: 'code_digits' };
+    const runs = (plainText(typed).match(/\d(?:[ -]{0,3}\d)*/g) ?? []).map((run) => run.replace(/\D/g, ''));
+    const [code, another] = new Set(runs.filter((run) => run.length === limits.code.digits));
+    return code && !another ? { value: code } : { problem: 'code_digits' };
 }
