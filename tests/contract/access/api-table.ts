@@ -35,7 +35,7 @@ function photoForm({ photo }) {
 }
 
 const photoRows = [
-    ["the request's", '404 401 200 404 404 200 200 404 200', (scene) => scene.request.photoUrls[0]],
+    ["the request's", '404 401 200 404 404 200 200 404 404', (scene) => scene.request.photoUrls[0]],
     ["the offer's first", ANYONE, (scene) => scene.offer.photoUrls[0]],
     ["the offer's second", '404 401 200 404 404 200 404 404 200', (scene) => scene.offer.photoUrls[1]]
 ].flatMap(([which, statuses, urlOf]: [string, string, (scene) => string]) =>
