@@ -20,7 +20,7 @@ import { JsonText } from '../services/json-text';
 import { found, parseOrRefuse, Refusal } from '../services/refusal';
 import { requireAccess } from '../services/session/caller';
 
-const handlers: Partial<Controller<Endpoints>> = {
+const handlers: Controller<Endpoints> = {
     ...accountController,
     ...chatController,
     ...deletionController,
@@ -65,8 +65,7 @@ function answer(context: Context, endpoint: Endpoint, handle: Handler<Endpoint>)
 
 export function mountApi(app: Express, context: Context): void {
     for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
-        const handle = handlers[name as EndpointName] as Handler<Endpoint> | undefined;
-        if (!handle) continue;
+        const handle = handlers[name as EndpointName] as Handler<Endpoint>;
         const before = endpoint.compressed ? [compress] : [];
         app[endpoint.method](endpoint.path, ...before, answer(context, endpoint, handle));
     }
