@@ -1,8 +1,10 @@
 import type { Request, Response } from 'express';
+import { limits } from '@contract/limits';
+import { CAMERA_PHOTO_BYTES } from '../services/media/photo-form';
 import { Refusal } from '../services/refusal';
 
 /** Above the largest form of photos. Each route has a tighter limit, but its parser reads on to the end to refuse politely. */
-const MOST_BYTES = 64 * 1024 * 1024;
+const MOST_BYTES = (limits.photosPerRecord + 1) * CAMERA_PHOTO_BYTES;
 const CHECK_EVERY_MS = 50;
 
 export function cutOffHugeBody({ headers, socket }: Request, response: Response): void {
