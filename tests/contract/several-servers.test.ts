@@ -104,4 +104,19 @@ describeWith('initdb', 'redis-server')('two servers on one PostgreSQL and one Re
             async () => (await user.get('/me')).status === 200 && timesLogged(first, 'Redis back') > comebacks
         );
     });
+
+    test('answer 503 and sign nobody out while the database is away', async () => {
+        const user = await signIn(second);
+        const { socket } = await user.connect();
+        const renew = () => clientOf(second).post('/auth/token', { refreshToken: user.refreshToken });
+        postgres.stop('immediate');
+        try {
+            expect([(await user.get('/me')).status, (await renew()).status]).toEqual([503, 503]);
+            await expect(user.connect()).rejects.toThrow('unavailable');
+        } finally {
+            postgres.start();
+        }
+        await eventually(async () => (await renew()).status === 200);
+        expect([(await user.get('/me')).status, socket.connected]).toEqual([200, true]);
+    });
 });
