@@ -135,3 +135,4 @@
 .composer .button {
     grid-area: 1 / 2;
 }
+.pinned-price { display: grid; flex: none; justify-items: end; }

@@ -26,10 +26,6 @@
     width: 100%;
     height: auto;
 }
-.hero .problem {
-    margin-top: var(--space-sm);
-    color: inherit;
-}
 .search-box {
     display: flex;
     gap: var(--space-xs);

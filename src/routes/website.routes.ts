@@ -1,6 +1,76 @@
-import type { Express } from 'express';
+import { extname } from 'node:path';
+import compression from 'compression';
+import express, { type ErrorRequestHandler, type Express, type Request, type RequestHandler } from 'express';
+import { limits } from '@contract/limits';
+import * as account from '../controllers/site/account.controller';
+import * as chat from '../controllers/site/chat.controller';
+import * as crawler from '../controllers/site/crawler.controller';
+import * as requestForm from '../controllers/site/request-form.controller';
+import * as requests from '../controllers/site/request.controller';
+import * as shop from '../controllers/site/shop.controller';
+import { Site } from '../controllers/site/site';
 import type { Context } from '../services/context';
+import { asRefusal } from '../services/failure';
+import { found, Refusal } from '../services/refusal';
+
+const SITE_PATH = /^\/(?:(?:parts|my|privacy|data-deletion)(?:\/|$)|$)/;
+
+// Only for replies that hold no secret, since compression can leak one through their length.
+const compress = compression();
+const readForm = express.urlencoded({ limit: limits.jsonBytes });
+
+function serveStatic({ assets }: Site): RequestHandler {
+    return ({ path }, response) => {
+        const content = found(assets.contentAt(path));
+        response.set('Cache-Control', 'public, max-age=31536000, immutable').type(extname(path)).end(content);
+    };
+}
+
+function isForPerson(request: Request, { code }: Refusal): boolean {
+    return SITE_PATH.test(request.path) || (code === 'not_found' && request.accepts('json', 'html') === 'html');
+}
+
+function showErrors(site: Site, { log }: Context): ErrorRequestHandler {
+    return (error: unknown, request, response, next) => {
+        const refusal = asRefusal(error, log);
+        if (response.headersSent || !isForPerson(request, refusal)) return next(refusal);
+        site.showRefusal(request, response, refusal);
+    };
+}
 
 export function mountWebsite(app: Express, context: Context): void {
-    void [app, context];
+    const site = new Site(context);
+    app.get('/', compress, site.forEveryone(shop.showHome));
+    app.get('/parts', compress, site.forEveryone(shop.showSearch));
+    app.get('/parts/:id', compress, site.forEveryone(shop.showListing));
+    app.get('/privacy', compress, site.forEveryone(account.showPrivacy));
+    app.get('/static/:hash/:name', compress, serveStatic(site));
+    app.get('/robots.txt', crawler.serveRobots(context));
+    app.get('/sitemap.xml', compress, crawler.serveSitemap(context));
+    app.get('/sitemap-:number.xml', compress, crawler.serveSitemapFile(context));
+
+    app.get(['/my/sign-in', '/my/sign-in/code'], site.forVisitor(account.showSignIn));
+    app.post('/my/sign-in', readForm, site.forVisitor(account.sendCode));
+    app.post('/my/sign-in/code', readForm, site.forVisitor(account.checkCode));
+    app.post('/my/sign-out', site.forVisitor(account.signOut));
+    app.get('/my/account', site.forCustomer(account.showAccount));
+    app.post('/my/account', readForm, site.forCustomer(account.saveName));
+    app.get('/data-deletion', site.forVisitor(account.showDeletion));
+    app.post('/data-deletion', site.forCustomer(account.askForDeletion));
+
+    app.get('/my/models', requestForm.serveModelNames);
+    app.get('/my/requests/new', site.forCustomer(requestForm.showRequestForm));
+    app.post('/my/requests/new', readForm, site.forCustomer(requestForm.postRequestForm));
+    app.get(['/my', '/my/requests'], site.forCustomer(requests.showRequests));
+    app.get('/my/requests/:id', site.forCustomer(requests.showRequest));
+    app.post('/my/requests/:id/close', site.forCustomer(requests.close));
+    app.post('/my/requests/:id/offers/:offerId/accept', readForm, site.forCustomer(requests.accept));
+    app.post('/my/requests/:id/offers/:offerId/decline', site.forCustomer(requests.decline));
+
+    app.get('/my/chats', site.forCustomer(chat.showChats));
+    app.get('/my/chats/:id', site.forCustomer(chat.showThread));
+    app.post('/my/chats/:id', readForm, site.forCustomer(chat.postMessageForm));
+
+    app.use((_request, _response, next) => next(new Refusal('not_found')));
+    app.use(showErrors(site, context));
 }

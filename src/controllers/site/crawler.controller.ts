@@ -1,0 +1,48 @@
+import type { RequestHandler, Response } from 'express';
+import { renderSitemap, renderSitemapIndex } from '../../pages/sitemap';
+import type { Context } from '../../services/context';
+import { countLiveListings, listSitemapEntries } from '../../services/listing/listing-sitemap.service';
+import { Refusal } from '../../services/refusal';
+import { originOf } from './site';
+
+// The protocol allows a file 50,000 addresses and 50 MB. A listing has an address in each language.
+const LISTINGS_PER_FILE = 5000;
+const FIXED_PAGES = ['/', '/parts', '/privacy', '/data-deletion'];
+
+function sendXml(response: Response, xml: string): void {
+    response.set('Cache-Control', 'no-cache').type('xml').end(xml);
+}
+
+async function sitemapFile(context: Context, origin: string, number: number): Promise<string> {
+    const listings = await listSitemapEntries(context, (number - 1) * LISTINGS_PER_FILE, LISTINGS_PER_FILE);
+    if (number > 1 && listings.length === 0) throw new Refusal('not_found');
+    return renderSitemap(origin, [
+        ...(number === 1 ? FIXED_PAGES.map((path) => ({ path })) : []),
+        ...listings.map(({ id, updatedAt }) => ({ path: `/parts/${id}`, updatedAt }))
+    ]);
+}
+
+/** The one file while the market fits in it, and an index of files after that. */
+export function serveSitemap(context: Context): RequestHandler {
+    return async (request, response) => {
+        const origin = originOf(context, request);
+        const files = Math.ceil((await countLiveListings(context)) / LISTINGS_PER_FILE);
+        sendXml(response, files > 1 ? renderSitemapIndex(origin, files) : await sitemapFile(context, origin, 1));
+    };
+}
+
+export function serveSitemapFile(context: Context): RequestHandler {
+    return async (request, response) => {
+        const number = String(request.params.number);
+        if (!/^[1-9]\d{0,4}$/.test(number)) throw new Refusal('not_found');
+        sendXml(response, await sitemapFile(context, originOf(context, request), Number(number)));
+    };
+}
+
+export function serveRobots(context: Context): RequestHandler {
+    return (request, response) => {
+        const closed = ['/my/', '/app/', '/parts?q='].map((path) => `Disallow: ${path}`);
+        const lines = ['User-agent: *', ...closed, `Sitemap: ${originOf(context, request)}/sitemap.xml`, ''];
+        response.type('text').end(lines.join('\n'));
+    };
+}

@@ -1,0 +1,31 @@
+import type { Language } from '@contract/language';
+
+const LOCALES: Record<Language, string> = { ar: 'ar-EG-u-nu-latn', en: 'en-GB' };
+const MINUTE = 60_000;
+const UNITS = [
+    ['year', 365 * 24 * 60 * MINUTE],
+    ['month', 30 * 24 * 60 * MINUTE],
+    ['day', 24 * 60 * MINUTE],
+    ['hour', 60 * MINUTE],
+    ['minute', MINUTE]
+] as const;
+
+function formatter(options: Intl.DateTimeFormatOptions): (time: string, language: Language) => string {
+    const inCairo = { ...options, timeZone: 'Africa/Cairo' };
+    const formats = { ar: new Intl.DateTimeFormat(LOCALES.ar, inCairo), en: new Intl.DateTimeFormat(LOCALES.en, inCairo) };
+    return (time, language) => formats[language].format(new Date(time));
+}
+
+export const formatDate = formatter({ dateStyle: 'long' });
+export const formatMoment = formatter({ day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit', hour12: true });
+
+const ages = {
+    ar: new Intl.RelativeTimeFormat(LOCALES.ar, { numeric: 'auto' }),
+    en: new Intl.RelativeTimeFormat(LOCALES.en, { numeric: 'auto' })
+};
+
+export function formatAge(time: string, language: Language): string {
+    const elapsed = Date.now() - Date.parse(time);
+    const [unit, length] = UNITS.find(([, length]) => elapsed >= length) ?? ['second', Infinity];
+    return ages[language].format(-Math.floor(elapsed / length), unit);
+}

@@ -1,0 +1,34 @@
+import { createContext } from 'preact';
+import { useContext } from 'preact/hooks';
+import { nameIn, type Language } from '@contract/language';
+import type { Brand, PartSummary } from '@contract/records/common';
+import type { Assets } from './assets/assets';
+
+/** What every page knows besides its own data. */
+export interface Visit {
+    language: Language;
+    /** Such as `https://parts.example`, for addresses that leave the site. */
+    origin: string;
+    brands: ReadonlyMap<string, Brand>;
+    assets: Assets;
+    /** Only on a customer's own pages: the public ones are the same for everyone. */
+    userId?: string;
+}
+
+export const VisitContext = createContext<Visit | null>(null);
+
+export function useVisit(): Visit {
+    const visit = useContext(VisitContext);
+    if (!visit) throw new Error('A page was rendered outside a visit');
+    return visit;
+}
+
+export function brandName({ brands, language }: Visit, brandId: string): string {
+    const brand = brands.get(brandId);
+    return brand ? nameIn(language, brand) : brandId;
+}
+
+/** Plain text for titles and metadata. In a page's body, `CarName` keeps mixed scripts in order. */
+export function partTitle(visit: Visit, { partName, brandId, model, year }: PartSummary): string {
+    return `${partName} – ${brandName(visit, brandId)} ${model} ${year}`;
+}
