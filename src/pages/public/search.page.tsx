@@ -18,7 +18,6 @@ interface SearchPageProps {
     outcome: { found: ListingPage } | { problem: Bilingual };
 }
 
-/** The request form works out the brand, model and part from the search's words. */
 function askAddressOf({ q, brandId }: Search): string {
     return withQuery('/my/requests/new', { q, brandId });
 }
@@ -40,7 +39,11 @@ function Results({ search, found }: { search: Search; found: ListingPage }): VNo
         <>
             {found.corrections.map(({ typed, used }) => (
                 <Notice tone="warning">
-                    {words.searchedFor} <b><bdi>{used}</bdi></b> {words.insteadOf} <bdi>{typed}</bdi>
+                    {words.searchedFor}{' '}
+                    <b>
+                        <bdi>{used}</bdi>
+                    </b>{' '}
+                    {words.insteadOf} <bdi>{typed}</bdi>
                 </Notice>
             ))}
             {search.q && lowest < highest && (
@@ -63,7 +66,11 @@ function Results({ search, found }: { search: Search; found: ListingPage }): VNo
                     )}
                 </EmptyState>
             )}
-            <Pager firstPage={inLanguage(searchAddress(search), language)} cursor={search.cursor} nextCursor={found.nextCursor} />
+            <Pager
+                firstPage={inLanguage(searchAddress(search), language)}
+                cursor={search.cursor}
+                nextCursor={found.nextCursor}
+            />
             {found.items.length > 0 && <Invitation href={askAddressOf(search)} />}
         </>
     );
@@ -91,7 +98,10 @@ export function SearchPage({ search, outcome }: SearchPageProps): VNode {
                 <h1 class="results-title">
                     {q ? (
                         <>
-                            {words.resultsFor} <q><bdi>{q}</bdi></q>
+                            {words.resultsFor}{' '}
+                            <q>
+                                <bdi>{q}</bdi>
+                            </q>
                         </>
                     ) : (
                         subject

@@ -1,6 +1,6 @@
 import { parse } from 'cookie';
 import type { Request, RequestHandler, Response } from 'express';
-import { h, type VNode } from 'preact';
+import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { recordId } from '@contract/input/fields';
 import { languages, type Language } from '@contract/language';
@@ -43,9 +43,15 @@ export function originOf({ settings }: Context, request: Request): string {
 function chooseLanguage(request: Request, response: Response): Language {
     const remembered = parse(request.headers.cookie ?? '')[LANGUAGE_COOKIE];
     const asked = [request.query.lang].flat().at(-1);
-    const language = languages.find((known) => known === asked) ?? languages.find((known) => known === remembered) ?? 'ar';
+    const language =
+        languages.find((known) => known === asked) ?? languages.find((known) => known === remembered) ?? 'ar';
     if (asked === language && remembered !== language)
-        response.cookie(LANGUAGE_COOKIE, language, { maxAge: LANGUAGE_KEPT_MS, secure: true, httpOnly: true, sameSite: 'lax' });
+        response.cookie(LANGUAGE_COOKIE, language, {
+            maxAge: LANGUAGE_KEPT_MS,
+            secure: true,
+            httpOnly: true,
+            sameSite: 'lax'
+        });
     return language;
 }
 
@@ -87,7 +93,10 @@ export class Site {
         if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
         response.status(status).set('Cache-Control', 'no-store');
         const path = code === 'not_found' ? '/' : pageBehind(request);
-        this.send({ request, response, language: chooseLanguage(request, response) }, h(ErrorPage, { code, path }));
+        this.send(
+            { request, response, language: chooseLanguage(request, response) },
+            <ErrorPage code={code} path={path} />
+        );
     }
 
     private async begin(request: Request, response: Response): Promise<PageCall> {
@@ -104,7 +113,9 @@ export class Site {
         const { brands, assets } = this;
         const visit = { language, origin: originOf(this.context, request), brands, assets, userId };
         response.setHeader('Content-Type', 'text/html; charset=utf-8');
-        response.end(`<!doctype html>${renderToString(h(VisitContext.Provider, { value: visit }, reply))}`);
+        response.end(
+            `<!doctype html>${renderToString(<VisitContext.Provider value={visit}>{reply}</VisitContext.Provider>)}`
+        );
     }
 }
 
