@@ -129,8 +129,8 @@
     display: grid;
     place-items: center;
     color: var(--brand-text);
-    --icon-size: 64px;
-    background: radial-gradient(circle, var(--brand-tint) 0 44px, transparent 45px) var(--surface-muted);
+    --icon-size: 56px;
+    background: radial-gradient(circle, var(--brand-tint) 0 38px, transparent 39px) var(--surface-muted);
 }
 
 .detail {

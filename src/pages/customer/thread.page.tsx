@@ -101,7 +101,7 @@ export function ThreadPage({ conversation, messages, cursor, form }: ThreadPageP
                 <form class="composer" method="post" action={path} enctype="multipart/form-data" noValidate>
                     <HiddenFields values={{ formId: form.values.formId }} />
                     <TextArea form={form} name="body" label={words.message} rows={1} optional labelUnseen placeholder={words.message} />
-                    <PhotoField form={form} label={words.addPhoto} labelUnseen />
+                    <PhotoField form={form} label={words.addPhoto} />
                     <button class="button" data-icon="send">
                         {words.send}
                     </button>

@@ -11,7 +11,7 @@ import { Invitation } from './invitation';
 import { ListingCards } from './listing-cards';
 import { SearchBox } from './search-form';
 
-const BRAND_CHIPS = 8;
+const BRAND_CHIPS = 6;
 
 function Hero(): VNode {
     const visit = useVisit();

@@ -10,7 +10,7 @@ export const shopWords = defineWords({
     },
     search: { en: 'Search', ar: 'دوّر' },
     searchLabel: { en: 'Part, brand or model', ar: 'القطعة أو الماركة أو الموديل' },
-    searchExample: { en: 'Corolla headlight', ar: 'فانوس كورولا' },
+    searchExample: { en: 'Corolla mirror', ar: 'فانوس كورولا' },
     brands: { en: 'Browse by brand', ar: 'اختار الماركة' },
     latest: { en: 'Latest prices', ar: 'أحدث الأسعار' },
     allParts: { en: 'All parts', ar: 'كل القطع' },
