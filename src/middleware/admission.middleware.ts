@@ -10,8 +10,8 @@ import { identifyCaller } from './session.middleware';
 // One page asks for many of these.
 const PHOTO_OR_FILE = /^\/(?:media|app|static)\//;
 
-// Leaving must stay possible after the hour's writes are spent, and part requests and messages have their own allowance.
-const NOT_AN_ORDINARY_WRITE = /^\/(?:auth\/|deletion-requests$|requests$)/;
+// Leaving must stay possible after the hour's writes are spent, and part requests have their own allowance.
+const NOT_AN_ORDINARY_WRITE = /^\/(?:auth\/|(?:my\/sign-out|data-deletion|deletion-requests|requests)$)/;
 
 function isRead({ method }: Request): boolean {
     return method === 'GET' || method === 'HEAD';

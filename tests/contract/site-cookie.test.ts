@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 import { clientOf } from '../support/client';
-import { signIn } from '../support/market';
+import { codeAfter, newPhone, signIn } from '../support/market';
 import { startServer } from '../support/server';
 import { siteCookieOf } from '../support/site-cookie';
 
@@ -28,6 +28,24 @@ function opensSocket(extraHeaders, auth = undefined) {
 }
 
 const otherOrigins = ['https://other.example', 'null', 'https://localhost:1', 'http://localhost'];
+
+test("the website's sign-in sets a cookie that no script reads, and signing out makes it worthless", async () => {
+    const post = (path, fields, headers = {}) =>
+        visitor.post(path, String(new URLSearchParams(fields)), {
+            'content-type': 'application/x-www-form-urlencoded',
+            ...headers
+        });
+    const identifier = newPhone();
+    const code = await codeAfter(server, identifier, () => post('/my/sign-in', { identifier }));
+    const { headers } = await post('/my/sign-in/code', { identifier, code });
+    expect(headers.get('set-cookie')).toMatch(/^__Host-site=.*; Max-Age=5184000; .*; HttpOnly; Secure; SameSite=Lax$/);
+    expect(headers.get('location')).not.toMatch(new RegExp(`${code}|${identifier.slice(3)}`));
+
+    const signedIn = { cookie: headers.get('set-cookie').split(';')[0] };
+    expect((await visitor.get('/me', signedIn)).body.user.phone).toBe(identifier);
+    await post('/my/sign-out', {}, signedIn);
+    expect((await visitor.get('/me', signedIn)).status).toBe(401);
+});
 
 test("the website's cookie names its user, unless a bearer names another or nobody", async () => {
     const other = await signIn(server);

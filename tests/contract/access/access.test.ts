@@ -1,8 +1,11 @@
 import { errorCatalogue } from '@contract/errors';
+import { clientOf } from '../../support/client';
 import { startServer } from '../../support/server';
+import { siteCookieOf } from '../../support/site-cookie';
 import { apiTable, eventTable } from './api-table';
 import { assembleCast, KINDS, setScene } from './scene';
 import { servedEvents, servedRoutes } from './served';
+import { siteTable } from './site-table';
 
 let server, usualCast;
 beforeAll(async () => {
@@ -27,14 +30,25 @@ async function expectStatuses(statuses, how, call) {
 }
 
 test('the tables hold every route and socket event that the server has, and no other', () => {
-    expect(namesIn(apiTable)).toEqual(servedRoutes().sort());
+    expect(namesIn([...apiTable, ...siteTable])).toEqual(servedRoutes().sort());
     expect(namesIn(eventTable)).toEqual(servedEvents().sort());
 });
 
+async function callRoute(client, route, how, scene, headers = {}) {
+    const [method, path] = route.replace(':id', how.on?.(scene).id).replace(':offerId', scene.offer.id).split(' ');
+    const type = how.type && { 'content-type': how.type };
+    return client.send(method, (await how.path?.(client)) ?? path, how.body?.(scene), { ...headers, ...type });
+}
+
 test.each(titled(apiTable))('%s', (_, route, statuses, how) =>
+    expectStatuses(statuses, how, async (caller, scene) => (await callRoute(caller, route, how, scene)).status)
+);
+
+test.each(titled(siteTable))('page %s', (_, route, statuses, how) =>
     expectStatuses(statuses, how, async (caller, scene) => {
-        const [method, path] = route.replace(':id', how.on?.(scene).id).split(' ');
-        return (await caller.send(method, path, how.body?.(scene))).status;
+        const asBrowser = { cookie: await siteCookieOf(server, caller), origin: server.url };
+        const { status, headers } = await callRoute(clientOf(server), route, how, scene, asBrowser);
+        return headers.get('location')?.startsWith('/my/sign-in') ? 401 : status;
     })
 );
 

@@ -1,7 +1,8 @@
 import { assembleApp } from '../../../src/app';
 import { acceptSockets } from '../../../src/sockets/connection.socket';
 
-jest.mock('../../../src/config/paths', () => ({ paths: { publicFiles: '/public', webApp: '/app' } }));
+// The real module finds its files by `import.meta`, which Jest's modules lack.
+jest.mock('../../../src/config/paths', () => ({ paths: { publicFiles: 'public', webApp: 'dist/app' } }));
 
 const never = () => new Promise(() => undefined);
 const context = { settings: {}, db: { executeQuery: never } };
