@@ -15,20 +15,15 @@ export type JobHandler<Data> = (jobs: Job<Data>[]) => Promise<string[] | void>;
 /** Jobs hold ids only, never personal values, and run at least once. */
 export interface Jobs {
     /** Queues inside the caller's transaction, so the jobs exist only if the change does. */
-    add: <Data extends object>(
-        db: Queries,
-        queue: string,
-        jobs: Data[],
-        options?: { startAfter?: Date }
-    ) => Promise<void>;
+    add: <Data extends object>(db: Queries, queue: string, jobs: Data[]) => Promise<void>;
     work: <Data>(queue: string, batchSize: number, handle: JobHandler<Data>) => Promise<void>;
     stop: () => Promise<void>;
 }
 
 const POLL_MS = 250;
 
-const insertJobs = statement<[queue: string, jobs: string, startAfter: Date | null], never>(
-    'select queue_job($1, job, coalesce($3, now())) from jsonb_array_elements($2) job'
+const insertJobs = statement<[queue: string, jobs: string], never>(
+    'select queue_job($1, job) from jsonb_array_elements($2) job'
 );
 
 /** Says whether the batch was full, in which case more may be waiting. */
@@ -65,8 +60,8 @@ export async function startJobs({ pool }: Database, log: Log): Promise<Jobs> {
     const workers = createChores(log);
     let stopping = false;
     return {
-        add: async (db, queue, jobs, options) => {
-            if (jobs.length > 0) await insertJobs(db, queue, JSON.stringify(jobs), options?.startAfter ?? null);
+        add: async (db, queue, jobs) => {
+            if (jobs.length > 0) await insertJobs(db, queue, JSON.stringify(jobs));
         },
         // pg-boss's own worker pauses even after a full batch, and fails or completes a batch only as a whole.
         work: async (queue, batchSize, handle) => {

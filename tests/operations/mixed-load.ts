@@ -7,7 +7,9 @@ import { eventually } from '../support/wait';
 const PAUSE_MS = 40;
 
 async function sendMessage(server, user, message) {
-    const { socket } = await clientOf(server, user.token).connect();
+    // A socket that is closed along with its server while still connecting never says so.
+    const { socket } = await Promise.race([clientOf(server, user.token).connect(), sleep(3000, {}, { ref: false })]);
+    if (!socket) throw new Error('No connection');
     try {
         const reply = await socket.timeout(3000).emitWithAck('message:send', message);
         return { status: reply.error ? reply.error.code : 200, body: reply };
