@@ -3,7 +3,7 @@ import { cities } from '@contract/cities';
 import { nameIn } from '@contract/language';
 import { withQuery } from '../addresses';
 import { Field, HiddenFields, PhotoField, TextArea, TextField, type FormState } from '../components/form';
-import { CustomerLayout } from '../components/layout';
+import { Layout } from '../components/layout';
 import { activeBrands, choicesOf, Options } from '../components/options';
 import { RefusalNotice } from '../components/pieces';
 import { useVisit } from '../visit';
@@ -27,7 +27,7 @@ export function RequestFormPage({ form, models }: { form: FormState; models: str
     const labels = commonWords[language];
     const { brandId, model, year, partName, formId } = form.values;
     return (
-        <CustomerLayout title={labels.ask} path={withQuery('/my/requests/new', { brandId, model, year, partName })}>
+        <Layout scripts={['forms']} title={labels.ask} path={withQuery('/my/requests/new', { brandId, model, year, partName })}>
             <div class="wrap narrow page stack">
                 <div>
                     <h1>{labels.ask}</h1>
@@ -59,6 +59,6 @@ export function RequestFormPage({ form, models }: { form: FormState; models: str
                 <Suggestions id="models" names={models} />
                 <Suggestions id="cities" names={cities.map((city) => nameIn(language, city))} />
             </div>
-        </CustomerLayout>
+        </Layout>
     );
 }
