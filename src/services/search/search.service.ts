@@ -1,30 +1,95 @@
+import { createHash } from 'node:crypto';
 import type { Bilingual } from '@contract/language';
 import type { PartSummary } from '@contract/records/common';
+import { describeModel, describePart, type Description } from './description';
+import { isLatin, keyOf, tokensOf } from './folding';
+import { termNamed, termsOf } from './lexicon';
+import { isThing, quoted, type Section, type Term } from './term';
+import { modelsByBrand, pricedApart } from './vocabulary';
 
-export interface CompiledSearch {
-    /** Cast with `::tsquery`. Null when the text narrows nothing. */
-    tsquery: string | null;
-    corrections: { typed: string; used: string }[];
-}
-const wordsOf = (text: string): string[] => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+export { partAskedFor } from './asked-part';
+export { compileSearch, type CompiledSearch } from './query';
 
-export function searchVectorOf(part: PartSummary): string {
-    return [`brand:${part.brandId}`, ...wordsOf(`${part.brandId} ${part.model} ${part.partName}`)]
-        .map((word) => `'${word}'`)
-        .join(' ');
+type Part = Omit<PartSummary, 'year'>;
+
+const [front, rear] = [termNamed('front'), termNamed('rear')];
+const termsPricedApart = pricedApart.split(' ').map(termNamed);
+
+const keyOfTerms = (terms: Term[]): string => [...new Set(terms.map(({ lexeme }) => lexeme))].sort().join(' ');
+const isYear = ({ lexeme }: Term): boolean => /^(?:19[7-9]|20[0-4])\d$/.test(lexeme);
+
+function modelKey({ terms }: Description): string {
+    const models = terms.filter(({ role }) => role === 'model');
+    // A name before a number: "Tiggo 3" is a Tiggo, and "Astra 2008" no Peugeot.
+    const model = models.find(({ lexeme }) => lexeme.startsWith('#')) ?? models[0];
+    if (model) return (model.family ?? model).lexeme;
+    const named = terms.filter((term) => term.role !== 'brand' && !isYear(term));
+    return keyOfTerms(named.length > 0 ? named : terms);
 }
-export function compileSearch(q: string | null): CompiledSearch {
-    return { tsquery: wordsOf(q ?? '').join(' & ') || null, corrections: [] };
+
+function samePartLexeme(brandId: string, model: Description, { terms }: Description): string {
+    const defining = terms.filter((term) => isThing(term) || term.role === 'system' || termsPricedApart.includes(term));
+    const part = keyOfTerms(defining.some(isThing) ? defining : terms);
+    return `=${createHash('sha256').update(`${brandId}/${modelKey(model)}/${part}`).digest('base64url').slice(0, 10)}`;
 }
-export function samePartQuery(part: Omit<PartSummary, 'year'>): string {
-    return wordsOf(`${part.brandId} ${part.model} ${part.partName}`).join(' & ');
+
+/** A filter, as a word of the index. listing_for() in the database adds all but the brand's. */
+export function filterQuery(name: 'brand' | 'city' | 'condition' | 'availability', value: string): string {
+    return quoted(`=${name}:${value}`);
 }
+
+/** Everything that a request, and the listings made from it, can be found by. Cast with `::tsvector`. */
+export function searchVectorOf({ brandId, model, year, partName }: PartSummary): string {
+    const [car, part] = [describeModel(model, brandId), describePart(partName)];
+    // A brand added in the console is found by the words of its id until the vocabulary has it.
+    const brand = termsOf(keyOf(brandId)).filter(({ name }) => name === brandId);
+    const brandWords = brand.length > 0 ? brand.flatMap((one) => [one, ...one.related]) : tokensOf(brandId).flatMap(termsOf);
+    const lexemes = new Set([
+        ...brandWords.map(({ lexeme }) => lexeme),
+        ...car.lexemes,
+        ...part.lexemes,
+        String(year),
+        samePartLexeme(brandId, car, part)
+    ]);
+    return [filterQuery('brand', brandId), ...[...lexemes].map(quoted)].join(' ');
+}
+
+/** A tsquery for the same part of the same model in any words. Left and right cost the same, so both match. */
+export function samePartQuery({ brandId, model, partName }: Part): string {
+    return quoted(samePartLexeme(brandId, describeModel(model, brandId), describePart(partName)));
+}
+
+/** Tsqueries for ever looser likenesses: the same part, the same model, the same kind of part, the same brand. */
+export function likenessQueries(part: Part): string[] {
+    const brand = filterQuery('brand', part.brandId);
+    const model = modelKey(describeModel(part.model, part.brandId)).split(' ');
+    const things = describePart(part.partName).terms.filter(isThing);
+    const narrower = [model, things.map(({ lexeme }) => lexeme)].filter(([first]) => first);
+    return [samePartQuery(part), ...narrower.map((lexemes) => [brand, ...lexemes.map(quoted)].join('&')), brand];
+}
+
+/** Equal for the same model in any spelling, and for its generations. */
 export function modelKeyOf(model: string): string {
-    return wordsOf(model).join('');
+    return modelKey(describeModel(model));
 }
-export function sectionOfPart(partName: string): 'front' | 'rear' | 'either' {
-    return /front/i.test(partName) ? 'front' : /rear/i.test(partName) ? 'rear' : 'either';
+
+/** Which half of a car holds the part. A stated position outranks where the part usually is. */
+export function sectionOfPart(partName: string): Section {
+    const { terms } = describePart(partName);
+    const words = terms.flatMap((term) => [term, ...term.related]);
+    const stated = words.flatMap((word): Section[] => (word === front ? ['front'] : word === rear ? ['rear'] : []));
+    const usual = terms.flatMap(({ section }) => (section && section !== 'either' ? [section] : []));
+    const [section, another] = new Set(stated.length > 0 ? stated : usual);
+    return section && !another ? section : 'either';
 }
+
+/** A brand's models as forms offer them. */
 export function suggestModels(brandId: string): Bilingual[] {
-    return brandId === 'toyota' ? [{ en: 'Corolla', ar: 'كورولا' }] : [];
+    const names = Object.hasOwn(modelsByBrand, brandId) ? Object.keys(modelsByBrand[brandId] ?? {}) : [];
+    return names
+        .filter((name) => !name.includes(' > '))
+        .map((en) => {
+            const spellings = Object.values(modelsByBrand).map((models) => models[en]?.split(', ')[0]);
+            return { en, ar: spellings.find((spelling) => spelling && !isLatin(spelling)) ?? en };
+        });
 }
