@@ -30,7 +30,10 @@ function modelKey({ terms }: Description): string {
 function samePartLexeme(brandId: string, model: Description, { terms }: Description): string {
     const defining = terms.filter((term) => isThing(term) || term.role === 'system' || termsPricedApart.includes(term));
     const part = keyOfTerms(defining.some(isThing) ? defining : terms);
-    return `=${createHash('sha256').update(`${brandId}/${modelKey(model)}/${part}`).digest('base64url').slice(0, 10)}`;
+    return `=${createHash('sha256')
+        .update(`${brandId}/${modelKey(model)}/${part}`)
+        .digest('base64url')
+        .slice(0, 10)}`;
 }
 
 /** A filter, as a word of the index. listing_for() in the database adds all but the brand's. */
@@ -43,7 +46,8 @@ export function searchVectorOf({ brandId, model, year, partName }: PartSummary):
     const [car, part] = [describeModel(model, brandId), describePart(partName)];
     // A brand added in the console is found by the words of its id until the vocabulary has it.
     const brand = termsOf(keyOf(brandId)).filter(({ name }) => name === brandId);
-    const brandWords = brand.length > 0 ? brand.flatMap((one) => [one, ...one.related]) : tokensOf(brandId).flatMap(termsOf);
+    const brandWords =
+        brand.length > 0 ? brand.flatMap((one) => [one, ...one.related]) : tokensOf(brandId).flatMap(termsOf);
     const lexemes = new Set([
         ...brandWords.map(({ lexeme }) => lexeme),
         ...car.lexemes,
@@ -54,7 +58,7 @@ export function searchVectorOf({ brandId, model, year, partName }: PartSummary):
     return [filterQuery('brand', brandId), ...[...lexemes].map(quoted)].join(' ');
 }
 
-/** A tsquery for the same part of the same model in any words. Left and right cost the same, so both match. */
+/** A tsquery for the same part of the same model in any words. */
 export function samePartQuery({ brandId, model, partName }: Part): string {
     return quoted(samePartLexeme(brandId, describeModel(model, brandId), describePart(partName)));
 }

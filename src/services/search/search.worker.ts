@@ -1,5 +1,14 @@
+import { statement } from '../../config/statement';
 import type { Context } from '../context';
+import { createReindexer } from './reindex.service';
 
-export async function startSearchWork(context: Context): Promise<void> {
-    void context;
+// Reads apply expiry themselves. This only takes dead rows out of the indexes, which would otherwise fill with them.
+const retireExpired = statement<[], never>(`
+    update public_listings set state = 'hidden' where id in (
+        select id from public_listings where state = 'live' and expires_at <= now() limit 5000 for update skip locked)`);
+
+export async function startSearchWork({ db, chores }: Context): Promise<void> {
+    const reindexBatch = await createReindexer(db);
+    if (reindexBatch) chores.repeat('re-indexing', 100, reindexBatch);
+    chores.repeat('expired listings', 5 * 60_000, () => retireExpired(db));
 }

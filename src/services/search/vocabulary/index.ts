@@ -37,4 +37,4 @@ export const alsoFoundBy: Record<string, string> = {
 export const meantAlone: Record<string, string> = { steering: 'steering wheel', fog: 'fog light' };
 
 /** Words that change what a part costs, so that the price guide keeps them apart. */
-export const pricedApart = 'front rear automatic manual cvt';
+export const pricedApart = 'front rear left right automatic manual cvt';

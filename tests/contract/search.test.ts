@@ -1,0 +1,64 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { clientOf, succeeded } from '../support/client';
+import { ageRequest, newMerchant, postOffer, postRequest, setShopStatus, signIn } from '../support/market';
+import { startServer } from '../support/server';
+
+const cases = readFileSync(join(__dirname, 'search-cases.tsv'), 'utf8')
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map((line) => line.split('\t'));
+
+let server, customer, merchant;
+beforeAll(async () => {
+    server = await startServer();
+    customer = await signIn(server);
+    merchant = await newMerchant(server, { brandIds: [...new Set(cases.map(([brand]) => brand.toLowerCase()))] });
+});
+afterAll(() => server.stop());
+
+const list = async (fields, seller = merchant) => postOffer(seller, await postRequest(customer, fields));
+const search = (q, more = '', caller = clientOf(server)) =>
+    succeeded(caller.get(`/listings?limit=50&q=${encodeURIComponent(q)}${more}`));
+const finds = async (q, { id }, more = '') => (await search(q, more)).items.some((item) => item.id === id);
+
+test.each(cases)('%s %s %s, searched as "%s", matches: %s', async (brand, model, partName, q, matches) => {
+    expect(await finds(q, await list({ brandId: brand.toLowerCase(), model, partName }))).toBe(matches === '1');
+});
+
+test('a word is corrected, and it is said, unless a live listing holds it', async () => {
+    const corrections = [{ typed: 'كبوش', used: 'كبوت' }];
+    const offer = await list({ partName: 'كبوش' });
+    expect(await search('كبوش')).toMatchObject({ items: [{ id: offer.id }], corrections: [] });
+    await succeeded(merchant.patch(`/offers/${offer.id}`, { status: 'withdrawn' }));
+    expect((await search('كبوش')).corrections).toEqual(corrections);
+});
+
+test.each(['01012345678', '٠١٠ ١٢٣٤ ٥٦٧٨', '+20 101 234 5678', '02 2345 6789', 'sayed@example.com'])(
+    '%s is masked and cannot be searched for',
+    async (contact) => {
+        const offer = await list({ partName: `مراية ${contact} 04465-02220` });
+        expect((await clientOf(server).get(`/listings/${offer.id}`)).body.partName).toBe('مراية ••• 04465-02220');
+        expect([await finds(contact, offer), await finds('04465-02220', offer)]).toEqual([false, true]);
+    }
+);
+
+test('filters, a change of city, suspension and expiry show on the next read', async () => {
+    const seller = await newMerchant(server);
+    const offer = await list({}, seller);
+    expect((await search('mirror', '', seller)).mine).toEqual([offer.id]);
+    await succeeded(seller.patch('/merchant', { city: 'suez' }));
+    expect(await finds('', offer, '&city=suez&brandId=toyota&condition=used_original&available')).toBe(true);
+    expect(await finds('', offer, '&city=cairo')).toBe(false);
+    await setShopStatus(server, seller, 'suspended');
+    expect(await finds('mirror', offer)).toBe(false);
+    await setShopStatus(server, seller, 'approved');
+    expect(await finds('mirror', offer)).toBe(true);
+    await ageRequest(server, { id: offer.requestId }, 15);
+    expect(await finds('mirror', offer)).toBe(false);
+});
+
+test.each(["'):* | !", '\\', '%', '<b>', '&', 'constructor 5'])('%s stays text', async (q) => {
+    expect((await search(q)).items.length).toBeLessThan(cases.length);
+});
