@@ -45,7 +45,8 @@ test('no public page holds anything private', async () => {
     for (const path of ['/', '/parts', `/parts/${id}`, '/sitemap.xml']) {
         const { body } = await visitor.get(path);
         expect(body).toContain(id);
-        for (const secret of ['Private', 'NZE121', 'Nile Auto', '1222333444', customer.id, merchant.id]) expect(body).not.toContain(secret);
+        for (const secret of ['Private', 'NZE121', 'Nile Auto', '1222333444', customer.id, merchant.id])
+            expect(body).not.toContain(secret);
     }
 });
 
@@ -70,23 +71,37 @@ test('paging keeps the filters', async () => {
 });
 
 test('a search that finds nothing leads to the request form, filled in', async () => {
-    const ask = /href="(\/my\/requests\/new\?q=[^"]+)"/.exec((await visitor.get('/parts?q=zzzzzz')).body)[1];
+    const ask = /href="(\/my\/requests\/new\?q=[^"]+)"/.exec(
+        (await visitor.get('/parts?q=corolla+zzzzzz+2012')).body
+    )[1];
     await customer.patch('/me', { name: 'Mona' });
-    expect((await customer.get(ask)).body).toContain('value="zzzzzz"');
+    expect((await customer.get(ask)).body).toMatch(
+        /value="toyota" selected[^]*value="corolla"[^]*value="2012"[^]*value="zzzzzz"/i
+    );
 });
 
-test.each(['cursor=x', 'condition=x', 'q=a&q=b', `q=${'a'.repeat(201)}`])('a bad search (%#) gets a page that says why', async (query) => {
-    expect(await visitor.get(`/parts?${query}`)).toMatchObject({ status: 400, body: expect.stringContaining('role="alert"') });
-});
+test.each(['cursor=x', 'condition=x', 'q=a&q=b', `q=${'a'.repeat(201)}`])(
+    'a bad search (%#) gets a page that says why',
+    async (query) => {
+        expect(await visitor.get(`/parts?${query}`)).toMatchObject({
+            status: 400,
+            body: expect.stringContaining('role="alert"')
+        });
+    }
+);
 
-test.each(['//elsewhere.example', 'https://elsewhere.example', '/\\elsewhere.example', '/my/../..//x'])('signing in never leads to %s', async (next) => {
-    const { headers } = await customer.get(`/my/sign-in?next=${encodeURIComponent(next)}`);
-    expect(headers.get('location')).toBe('/my/requests');
-});
+test.each(['//elsewhere.example', 'https://elsewhere.example', '/\\elsewhere.example', '/my/../..//x'])(
+    'signing in never leads to %s',
+    async (next) => {
+        const { headers } = await customer.get(`/my/sign-in?next=${encodeURIComponent(next)}`);
+        expect(headers.get('location')).toBe('/my/requests');
+    }
+);
 
 test('a form sent twice posts once, and once more if it was changed', async () => {
     const fields = { formId: 'one', brandId: 'kia', model: 'Rio', year: '٢٠١٥', partName: 'Door', city: 'الجيزة' };
-    const send = async (changes = {}) => (await customer.post('/my/requests/new', formOf({ ...fields, ...changes }))).headers.get('location');
+    const send = async (changes = {}) =>
+        (await customer.post('/my/requests/new', formOf({ ...fields, ...changes }))).headers.get('location');
     const [first, second] = await Promise.all([send(), send()]);
     expect(first).toMatch(/^\/my\/requests\//);
     expect(second).toBe(first);
@@ -104,7 +119,11 @@ test("a customer's pages are his alone, and are neither stored nor compressed", 
     const stranger = await signIn(server);
     for (const path of [`/my/requests/${requestId}`, `/my/chats/${conversationId}`]) {
         const { status, headers } = await customer.get(path);
-        expect([status, headers.get('cache-control'), headers.get('content-encoding')]).toEqual([200, 'no-store', null]);
+        expect([status, headers.get('cache-control'), headers.get('content-encoding')]).toEqual([
+            200,
+            'no-store',
+            null
+        ]);
         expect((await stranger.get(path)).status).toBe(404);
         expect((await visitor.get(path)).headers.get('location')).toContain('/my/sign-in');
     }
