@@ -56,7 +56,7 @@ describeWith('initdb', 'redis-server')('under a load of offers and messages', ()
         expect(await restartAfter('SIGTERM')).toBe(0);
     });
 
-    test.each(['fast', 'immediate'])('after a %s stop of PostgreSQL calls get a 503, then work again', async (mode) => {
+    test.each(['fast', 'immediate'])('after PostgreSQL stops (%s) calls get a 503, then work again', async (mode) => {
         const merchant = clientOf(server, load.merchant.token);
         postgres.stop(mode);
         const away = await merchant.get('/me');
