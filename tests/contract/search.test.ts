@@ -62,3 +62,20 @@ test('filters, a change of city, suspension and expiry show on the next read', a
 test.each(["'):* | !", '\\', '%', '<b>', '&', 'constructor 5'])('%s stays text', async (q) => {
     expect((await search(q)).items.length).toBeLessThan(cases.length);
 });
+
+test('no public reply holds a private value', async () => {
+    const request = await postRequest(customer, {
+        partName: 'Sunroof',
+        description: 'Scratched',
+        vin: 'NZE121-3012345'
+    });
+    const { id } = await postOffer(merchant, request, { note: 'Haggle' });
+    const secrets = ['Scratched', '3012345', 'Haggle', 'Nile Auto', 'Sayed Omar', '1222333444'];
+    const ids = [customer.identifier, merchant.identifier, customer.id, merchant.id, request.id];
+    for (const path of ['/listings?q=sunroof', `/listings/${id}`, '/parts?q=sunroof', `/parts/${id}`]) {
+        const reply = String((await clientOf(server).get(path)).bytes);
+        expect(reply).toContain(id);
+        for (const secret of [...secrets, ...ids]) expect(reply).not.toContain(secret);
+    }
+    for (const secret of secrets) expect(await finds(secret, { id })).toBe(false);
+});
