@@ -4,7 +4,7 @@ import { limits } from '@contract/limits';
 import { readPhotoFile, type PhotoSize } from '../gateways/media.gateway';
 import { identifyCaller } from '../middleware/session.middleware';
 import type { Context } from '../services/context';
-import { readPhotoForm } from '../services/media/photo-form';
+import { readPhotoForm } from '../middleware/photo-form';
 import { maySeePhoto } from '../services/media/photo-read.service';
 import { storePhoto } from '../services/media/photo-write.service';
 import { found, Refusal } from '../services/refusal';

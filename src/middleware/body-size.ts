@@ -1,6 +1,6 @@
 import type { Request, Response } from 'express';
 import { limits } from '@contract/limits';
-import { CAMERA_PHOTO_BYTES } from '../services/media/photo-form';
+import { CAMERA_PHOTO_BYTES } from './photo-form';
 import { Refusal } from '../services/refusal';
 
 /** Above the largest form of photos. Each route has a tighter limit, but its parser reads on to the end to refuse politely. */

@@ -8,7 +8,7 @@ import type { FormState } from '../../pages/components/form';
 import { photoTooLarge } from '../../pages/words/requests';
 import type { Context } from '../../services/context';
 import { asRefusal } from '../../services/failure';
-import { CAMERA_PHOTO_BYTES, readPhotoForm } from '../../services/media/photo-form';
+import { CAMERA_PHOTO_BYTES, readPhotoForm } from '../../middleware/photo-form';
 import { storePhoto } from '../../services/media/photo-write.service';
 import type { CustomerCall } from './site';
 
@@ -55,12 +55,21 @@ interface ReceivedForm {
 }
 
 /** Stores a form's photos before its text is checked, so that a mistake in the text costs no second upload. */
-export async function receivePhotoForm(context: Context, { request, response, caller }: CustomerCall, count: number): Promise<ReceivedForm> {
+export async function receivePhotoForm(
+    context: Context,
+    { request, response, caller }: CustomerCall,
+    count: number
+): Promise<ReceivedForm> {
     let photoError: unknown;
     const remember = (error: unknown): undefined => void (photoError ??= error);
-    const photos = await readPhotoForm(request, response, { name: 'photos', count, bytes: CAMERA_PHOTO_BYTES }).catch(remember);
+    const photos = await readPhotoForm(request, response, { name: 'photos', count, bytes: CAMERA_PHOTO_BYTES }).catch(
+        remember
+    );
     const body = (request.body ?? {}) as Record<string, unknown>;
-    const photoUrls = [body.photoUrls].flat().map(String).filter((url) => mediaUrlPattern.test(url));
+    const photoUrls = [body.photoUrls]
+        .flat()
+        .map(String)
+        .filter((url) => mediaUrlPattern.test(url));
     const fingerprint = createHash('sha256').update(JSON.stringify(body));
     for (const bytes of photos ?? []) {
         fingerprint.update(bytes);

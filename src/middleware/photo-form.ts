@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { limits } from '@contract/limits';
-import { Refusal } from '../refusal';
+import { Refusal } from '../services/refusal';
 
 /** A browser without JavaScript cannot shrink a photo, so the website's forms take it as the camera made it. */
 export const CAMERA_PHOTO_BYTES = 20 * 1024 * 1024;
