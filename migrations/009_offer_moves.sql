@@ -9,8 +9,9 @@ create function offer_may_move(from_status text, to_status text) returns boolean
 $$;
 
 -- The server names who acts, for the length of its transaction, and so takes on announcing the moves itself.
+-- Each call starts a fresh list of events, or many offers in one transaction would each describe all before them.
 create function act_as(person uuid) returns text language sql as $$
-    select set_config('market.actor', person::text, true)
+    select set_config('market.actor', person::text, true) || set_config('market.events', '', true)
 $$;
 
 create function acting_user() returns uuid language sql stable as $$
