@@ -28,6 +28,7 @@ export const alsoFoundBy: Record<string, string> = {
     'brake disc': 'pulley',
     handbrake: 'brake',
     muffler: 'exhaust',
+    'engine cover': 'bonnet',
     'steering wheel': 'disc',
     'steering pump': 'power',
     'cabin filter': 'ac'
