@@ -1,5 +1,6 @@
 import type { InputOf } from '@contract/endpoints/endpoint';
 import type { offerEndpoints } from '@contract/endpoints/offer';
+import { limits } from '@contract/limits';
 import type { Page } from '@contract/records/common';
 import {
     offerStatuses,
@@ -25,13 +26,16 @@ function hasStatus(status: OfferStatus): string {
     return `status = '${status}'`;
 }
 
+// The fixed inner limit lets PostgreSQL keep one plan; with a parameter alone it plans every call anew.
 function myOffersSql(condition: string): string {
     const rows = `
         select offer_json(o, r)::text as item, o.created_at as time, o.id
         from (
-            select * from offers
-            where merchant_id = $1 and ${condition} and (created_at, id) < ($2, $3)
-            order by created_at desc, id desc limit $4::integer + 1) o
+            select * from (
+                select * from offers
+                where merchant_id = $1 and ${condition} and (created_at, id) < ($2, $3)
+                order by created_at desc, id desc limit ${limits.page.max + 1}) newest
+            order by created_at desc, id desc limit (select $4::integer + 1)) o
         cross join lateral (select * from part_requests where id = o.request_id limit 1) r`;
     return pageSql(rows, '$4');
 }
