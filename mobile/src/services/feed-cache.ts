@@ -64,7 +64,7 @@ export function noteMyOffer(offer: Offer): void {
     const isActive = status === 'sent' || status === 'accepted';
     if (!known || (!isActive && known.myOffer?.id !== id)) return;
     const isFirst = status === 'sent' && known.myOffer?.id !== id;
-    const offerCount = Math.max(0, known.offerCount + Number(isFirst) - Number(status === 'withdrawn'));
+    const offerCount = known.offerCount + Number(isFirst);
     changeRequest(
         requestId,
         { offerCount, myOffer: isActive ? { id, price, status } : null },
