@@ -1,7 +1,17 @@
 import { button, shown } from '../support/app';
 import { uploadedPhoto } from '../support/deal';
 import { feedIds } from '../support/feed';
-import { cardOf, cards, chip, expectParts, fillFeed, marketForEachTest, openFromMenu, savedOnPhone, scrollList } from '../support/feed-app';
+import {
+    cardOf,
+    cards,
+    chip,
+    expectParts,
+    fillFeed,
+    marketForEachTest,
+    openFromMenu,
+    savedOnPhone,
+    scrollList
+} from '../support/feed-app';
 import { newMerchant, postOffer, postRequest, setShopStatus } from '../support/market';
 import { eventually } from '../support/wait';
 
@@ -141,6 +151,24 @@ test('a failed load offers Retry', async () => {
     await page.unrouteAll();
     await button(page, 'Retry').click();
     await expectParts(page, ['Gearbox']);
+});
+
+test('pricing a request far down the feed leaves him at the same spot', async () => {
+    const merchant = await newMerchant(market.server);
+    await ask('Oldest');
+    await fillFeed(market, 19);
+    const page = await market.open(merchant);
+    await cardOf(page, 'Part 2').waitFor();
+    await scrollList(page, 1.5);
+    const card = cardOf(page, 'Part 9');
+    await card.scrollIntoViewIfNeeded();
+    const place = await card.boundingBox();
+    await card.getByText('Part 9').click();
+    await postOffer(merchant, { id: (await feedIds(merchant))[8] });
+    await button(page, 'Edit price').waitFor();
+    await button(page, 'Back').click();
+    await button(card, 'Edit').waitFor();
+    expect(await card.boundingBox()).toEqual(place);
 });
 
 test('scrolling 2,000 cards keeps fewer than 60 mounted', async () => {

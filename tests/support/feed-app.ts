@@ -48,8 +48,12 @@ export function marketForEachTest() {
     const phones = [];
     const market = {
         open: async (merchant = undefined, options = {}) => {
-            const page = await openApp(market.server, market.browser, merchant ?? (await newMerchant(market.server)), options);
-            page.setDefaultTimeout(8000); // SHOT
+            const page = await openApp(
+                market.server,
+                market.browser,
+                merchant ?? (await newMerchant(market.server)),
+                options
+            );
             phones.push(page);
             return page;
         }

@@ -14,6 +14,7 @@ import { Screen } from '../components/common/Screen';
 import { ScrollBody } from '../components/common/ScrollBody';
 import { RequestHero } from '../components/feed/RequestHero';
 import { RequestParticulars } from '../components/feed/RequestParticulars';
+import { TermPills } from '../components/offer/OfferPills';
 import { ShopStatusNotice } from '../components/shop/ShopStatusNotice';
 import { useShop } from '../hooks/useAccount';
 import { useLanguage } from '../hooks/useLanguage';
@@ -35,6 +36,9 @@ function MyOfferCard({ offer, onPress }: { offer: Offer; onPress: () => void }):
                     {formatPrice(offer.price, language)}
                 </AppText>
             </Field>
+            <Row wrap gap="xs">
+                <TermPills {...offer} />
+            </Row>
         </Card>
     );
 }
@@ -102,7 +106,10 @@ export function RequestDetailScreen({ route, navigation }: ScreenProps<'RequestD
                 )}
                 <RequestHero request={request} now={now} />
                 {offer && (
-                    <MyOfferCard offer={offer} onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })} />
+                    <MyOfferCard
+                        offer={offer}
+                        onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+                    />
                 )}
                 {detail ? <RequestParticulars request={detail} now={now} /> : !isRefused && <Awaiting query={query} />}
             </ScrollBody>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { availabilityLabels, conditionLabels, formatWarranty } from '@contract/format';
+import { availabilityLabels } from '@contract/format';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { MarkedListing } from '../../hooks/useListings';
 import { Row } from '../common/Layout';
 import { Pill } from '../common/Pill';
+import { TermPills } from '../offer/OfferPills';
 
 const looks = {
     available: { tone: 'success', icon: 'checkmark-circle' },
@@ -17,8 +18,7 @@ export function ListingPills({ listing }: { listing: MarkedListing }): ReactNode
         <Row wrap gap="xs">
             {listing.isMine && <Pill tone="brand" icon="storefront-outline" text={t('listings.mine')} />}
             <Pill {...looks[listing.availability]} text={availabilityLabels[listing.availability][language]} />
-            <Pill text={conditionLabels[listing.condition][language]} />
-{listing.warrantyDays !== null && <Pill text={formatWarranty(listing.warrantyDays, language)} />}
+            <TermPills {...listing} />
         </Row>
     );
 }
