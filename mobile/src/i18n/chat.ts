@@ -1,1 +1,44 @@
-export const chat = { en: {}, ar: {} };
+export const chat = {
+    en: {
+        chat: 'Chat',
+        none: 'No chats yet',
+        noneHint: 'A chat starts when you price a request or message its customer.',
+        noMessages: 'No messages yet',
+        noMessagesHint: 'Ask about the part. What you agree here stays on record.',
+        customer: 'Customer',
+        deletedAccount: 'Deleted account',
+        about: '\u200e\u2068{{name}}\u2069 · {{car}}',
+        unread: 'Unread messages: {{unread}}',
+        message: 'Write a message',
+        send: 'Send message',
+        sendFromGallery: 'Send a photo from the gallery',
+        sendFromCamera: 'Take a photo and send it',
+        photo: 'Photo',
+        openPhoto: 'Open the photo',
+        erased: 'Erased with its account',
+        older: 'Older messages',
+        remove: 'Remove',
+        ticks: { pending: 'Pending', failed: 'Not sent', delivered: 'Delivered', read: 'Read' }
+    },
+    ar: {
+        chat: 'محادثة',
+        none: 'لسه مفيش محادثات',
+        noneHint: 'المحادثة بتبدأ لما تسعّر طلب أو تكلّم الزبون.',
+        noMessages: 'لسه مفيش رسايل',
+        noMessagesHint: 'اسأل الزبون عن القطعة. اللي تتفقوا عليه هنا بيفضل متسجّل.',
+        customer: 'زبون',
+        deletedAccount: 'حساب محذوف',
+        about: '\u200f\u2068{{name}}\u2069 · {{car}}',
+        unread: 'رسايل جديدة: {{unread}}',
+        message: 'اكتب رسالة',
+        send: 'ابعت الرسالة',
+        sendFromGallery: 'ابعت صورة من الاستوديو',
+        sendFromCamera: 'صوّر وابعت',
+        photo: 'صورة',
+        openPhoto: 'افتح الصورة',
+        erased: 'اتمسحت مع الحساب',
+        older: 'الرسايل الأقدم',
+        remove: 'شيلها',
+        ticks: { pending: 'مستنية', failed: 'ما اتبعتتش', delivered: 'وصلت', read: 'اتشافت' }
+    }
+};

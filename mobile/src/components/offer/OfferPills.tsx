@@ -6,7 +6,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import type { IconName } from '../common/Icon';
 import { Pill, type Tone } from '../common/Pill';
 
-export const statusLooks: Record<OfferStatus, { tone: Tone; icon: IconName }> = {
+const statusLooks: Record<OfferStatus, { tone: Tone; icon: IconName }> = {
     sent: { tone: 'warning', icon: 'time-outline' },
     accepted: { tone: 'success', icon: 'checkmark-circle' },
     sold: { tone: 'brand', icon: 'cash-outline' },

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { PartSummary } from '@contract/records/common';
+import { useCarName } from '../../hooks/useBrands';
+import { AppText } from '../common/AppText';
+import { Column, Row } from '../common/Layout';
+import { PartThumbnail } from '../common/PartThumbnail';
+
+interface PartLineProps {
+    part: PartSummary;
+    thumbnailUrl?: string;
+    /** At the end of the line, such as a price. */
+    children?: ReactNode;
+}
+
+export function PartLine({ part, thumbnailUrl, children }: PartLineProps): ReactNode {
+    const carName = useCarName();
+    return (
+        <Row style={{ gap: 12 }}>
+            <PartThumbnail url={thumbnailUrl} brandId={part.brandId} size={48} />
+            <Column grow>
+                <AppText bold numberOfLines={2}>
+                    {part.partName}
+                </AppText>
+                <AppText size="small" color="textSecondary" numberOfLines={2}>
+                    {carName(part)}
+                </AppText>
+            </Column>
+            {children}
+        </Row>
+    );
+}
