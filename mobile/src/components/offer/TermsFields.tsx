@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { conditionLabels } from '@contract/format';
-import { readWarrantyDays } from '@contract/input/numbers';
+import { readWarrantyDays } from '@contract/input/warranty';
 import { conditions } from '@contract/records/offer';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { OfferForm } from '../../hooks/useOfferDraft';
