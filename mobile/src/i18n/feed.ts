@@ -15,7 +15,7 @@ export const feed = {
         new_other: '{{count}} new requests',
         manyNew: '{{count}}+ new requests',
         sinceLastVisit: 'New since your last visit',
-        noOffers: 'No offers yet',
+        noOffers: 'No offers',
         offers_one: '1 offer',
         offers_other: '{{count}} offers',
         matchesHalf: 'Matches your half',
@@ -49,7 +49,8 @@ export const feed = {
         expires: 'Open until',
         halves: 'My halves',
         halvesShort: 'Spot requests for the cars in your yard',
-        halvesHint: 'Requests that match a car in your yard get a badge and a filter, and are notified sooner. Only you see this list.',
+        halvesHint:
+            'Requests that match a car in your yard get a badge and a filter, and are notified sooner. Only you see this list.',
         noHalves: 'Which cars do you have as halves?',
         addHalf: 'Add a half',
         halvesFull: 'The list holds {{most}} halves. Remove one to add another.',
@@ -124,7 +125,8 @@ export const feed = {
         expires: 'مفتوح لحد',
         halves: 'أنصاصي',
         halvesShort: 'اعرف طلبات العربيات اللي في مخزنك من أول نظرة',
-        halvesHint: 'أي طلب على عربية في مخزنك هيبقى عليه علامة وليه فلتر، وإشعاره يوصلك أسرع. محدش غيرك بيشوف القايمة دي.',
+        halvesHint:
+            'أي طلب على عربية في مخزنك هيبقى عليه علامة وليه فلتر، وإشعاره يوصلك أسرع. محدش غيرك بيشوف القايمة دي.',
         noHalves: 'عندك أنصاص عربيات إيه؟',
         addHalf: 'ضيف نص',
         halvesFull: 'القايمة آخرها {{most}} نص. شيل واحد عشان تضيف غيره.',
