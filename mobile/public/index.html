@@ -19,6 +19,11 @@
             #root {
                 display: flex;
             }
+            /* A covered screen keeps its layout, or its lists would measure themselves as empty and lose their place. */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
         </style>
     </head>
     <body>

@@ -16,10 +16,12 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 // The default height clips Arabic labels.
 const BAR_HEIGHT = 66;
 
-function tab(label: string, icon: IconName): BottomTabNavigationOptions {
+function tab(label: string, icon: IconName, count = 0): BottomTabNavigationOptions {
+    const badge = count > 99 ? '99+' : count || undefined;
     return {
         title: label,
-        tabBarAccessibilityLabel: label,
+        tabBarBadge: badge,
+        tabBarAccessibilityLabel: badge ? `${badge} ${label}` : label,
         tabBarIcon: ({ focused }) => <Icon name={icon} size={24} color={focused ? 'brandText' : 'textMuted'} />,
         tabBarLabel: ({ focused }) => (
             <AppText
@@ -65,10 +67,7 @@ export function Tabs(): ReactNode {
             <Tab.Screen
                 name="Chats"
                 component={ChatsScreen}
-                options={{
-                    ...tab(t('common.tabs.chats'), 'chatbubbles-outline'),
-                    tabBarBadge: unread > 99 ? '99+' : unread || undefined
-                }}
+                options={tab(t('common.tabs.chats'), 'chatbubbles-outline', unread)}
             />
             <Tab.Screen
                 name="PublicParts"
