@@ -38,7 +38,8 @@ export function useOfferSending({ requestId, offer, draft, market }: OfferSendin
             title: t(isHigh ? 'offers.slip.extraZero' : 'offers.slip.missingZero'),
             hint: t('offers.slip.hint', amounts),
             confirmLabel: t('offers.slip.confirm', amounts),
-            cancelLabel: t('offers.slip.fix')
+            cancelLabel: t('offers.slip.fix'),
+            destructive: true
         });
     };
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { Offer } from '@contract/records/offer';
 import { PinnedPart } from '../components/chat/PinnedPart';
 import { Thread } from '../components/chat/Thread';
@@ -10,10 +10,23 @@ import { useLanguage } from '../hooks/useLanguage';
 import { useOffer } from '../hooks/useOffers';
 import type { ScreenProps } from '../navigation/routes';
 
-function OfferWithThread({ offer, syncedAt }: { offer: Offer; syncedAt: number }): ReactNode {
+interface OfferWithThreadProps {
+    offer: Offer;
+    syncedAt: number;
+    onPricedAgain: (offerId: string) => void;
+}
+
+function OfferWithThread({ offer, syncedAt, onPricedAgain }: OfferWithThreadProps): ReactNode {
     const { t } = useLanguage();
     const otherName = useOtherName();
     const conversation = useConversation(offer.conversationId).data;
+    // An older offer that he opened on purpose stays; the latest gives way to the one that he makes from here.
+    const latestId = conversation?.offer?.id;
+    const earlierLatestId = useRef(latestId);
+    useEffect(() => {
+        if (latestId && latestId !== offer.id && earlierLatestId.current === offer.id) onPricedAgain(latestId);
+        earlierLatestId.current = latestId;
+    }, [latestId, offer.id, onPricedAgain]);
     const title = conversation?.otherName ? t('offers.offerTo', { name: otherName(conversation) }) : t('offers.offer');
     return (
         <Screen title={title} syncedAt={syncedAt}>
@@ -28,8 +41,10 @@ function OfferWithThread({ offer, syncedAt }: { offer: Offer; syncedAt: number }
 
 export function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>): ReactNode {
     const { t } = useLanguage();
-    const query = useOffer(route.params.offerId);
-    if (query.data) return <OfferWithThread offer={query.data} syncedAt={query.dataUpdatedAt} />;
+    const [offerId, setOfferId] = useState(route.params.offerId);
+    const query = useOffer(offerId);
+    if (query.data)
+        return <OfferWithThread offer={query.data} syncedAt={query.dataUpdatedAt} onPricedAgain={setOfferId} />;
     return (
         <Screen title={t('offers.offer')}>
             <Awaiting query={query} />

@@ -1,3 +1,4 @@
+import type { ErrorBody } from '@contract/errors';
 import type { Message } from '@contract/records/chat';
 import { useOutboxStore, type Outgoing } from '../stores/outbox.store';
 import { ApiError, isApiError } from '../utils/api-error';
@@ -18,7 +19,9 @@ async function changeQueue(change: (queue: Outgoing[]) => Outgoing[]): Promise<v
 }
 
 function amend({ clientId }: Outgoing, fields: Partial<Outgoing>): Promise<void> {
-    return changeQueue((queue) => queue.map((entry) => (entry.clientId === clientId ? { ...entry, ...fields } : entry)));
+    return changeQueue((queue) =>
+        queue.map((entry) => (entry.clientId === clientId ? { ...entry, ...fields } : entry))
+    );
 }
 
 export async function removeFromOutbox({ clientId, photoId }: Outgoing): Promise<void> {
@@ -29,14 +32,14 @@ export async function removeFromOutbox({ clientId, photoId }: Outgoing): Promise
 async function emit({ conversationId, clientId, body, imageUrl }: Outgoing): Promise<Message> {
     const input = { conversationId, clientId, kind: imageUrl ? 'image' : 'text', body, imageUrl } as const;
     const link = socket.id;
-    const reply = await socket
+    const reply = (await socket
         .timeout(ACK_TIMEOUT_MS)
         .emitWithAck('message:send', input)
         .catch(() => {
             // Silence on a link that still looks open means that it is dead.
             if (socket.connected && socket.id === link) socket.disconnect().connect();
             throw new ApiError('unreachable');
-        });
+        })) as Message | ErrorBody;
     if ('error' in reply) throw toApiError(reply);
     return reply;
 }
@@ -44,7 +47,8 @@ async function emit({ conversationId, clientId, body, imageUrl }: Outgoing): Pro
 /** Takes the entry one step on. It fails only when the same step should be tried again later. */
 async function advance(entry: Outgoing): Promise<void> {
     try {
-        if (entry.photoId && !entry.imageUrl) return await amend(entry, { imageUrl: await uploadKeptPhoto(entry.photoId) });
+        if (entry.photoId && !entry.imageUrl)
+            return await amend(entry, { imageUrl: await uploadKeptPhoto(entry.photoId) });
         noteMessage(await emit(entry));
         await removeFromOutbox(entry);
     } catch (error) {

@@ -34,7 +34,7 @@ function MoveButton({ offer, move }: { offer: Offer; move: StatusMove }): ReactN
 export function OfferFormButton({ offer, label }: { offer: Offer; label: string }): ReactNode {
     const navigation = useNavigation();
     const open = (): void => navigation.navigate('OfferForm', { requestId: offer.requestId, offerId: offer.id });
-    return <Button compact variant="secondary" icon="create-outline" label={label} onPress={open} style={styles.action} />;
+    return <Button compact icon="create-outline" label={label} onPress={open} style={styles.action} />;
 }
 
 /** The moves that the offer's status allows its merchant. */

@@ -30,12 +30,16 @@ export function OfferPanel({ offer }: { offer: Offer }): ReactNode {
             <OfferSummary offer={offer} />
             <OfferActions offer={offer} />
             {['withdrawn', 'rejected', 'not_sold'].includes(offer.status) && <PriceAgain offer={offer} />}
-            {offer.note && (
-                <AppText size="small" color="textSecondary">
-                    {offer.note}
-                </AppText>
+            {(offer.note !== null || offer.photoUrls.length > 0) && (
+                <Row wrap>
+                    <PhotoRow urls={offer.photoUrls} size={48} />
+                    {offer.note && (
+                        <AppText size="small" color="textSecondary" style={{ flexGrow: 1, flexBasis: 160 }}>
+                            {offer.note}
+                        </AppText>
+                    )}
+                </Row>
             )}
-            <PhotoRow urls={offer.photoUrls} size={48} />
         </Column>
     );
 }

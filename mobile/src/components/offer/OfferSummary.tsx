@@ -14,7 +14,7 @@ export function OfferSummary({ offer, age }: { offer: Offer; age?: string }): Re
     const stands = status === 'sent' || status === 'accepted' || status === 'sold';
     return (
         <Column gap="sm">
-            <PartLine part={part} thumbnailUrl={photoUrls[0] && thumbnailOf(photoUrls[0])} />
+            <PartLine part={part} age={age} thumbnailUrl={photoUrls[0] && thumbnailOf(photoUrls[0])} />
             <Row wrap style={{ justifyContent: 'space-between' }}>
                 <AppText size="title" bold color={stands ? 'brandText' : 'textMuted'}>
                     {formatPrice(price, language)}
@@ -25,11 +25,6 @@ export function OfferSummary({ offer, age }: { offer: Offer; age?: string }): Re
             </Row>
             <Row wrap>
                 <TermPills condition={condition} warrantyDays={warrantyDays} />
-                {age && (
-                    <AppText size="caption" color="textMuted" style={{ marginStart: 'auto' }}>
-                        {age}
-                    </AppText>
-                )}
             </Row>
         </Column>
     );

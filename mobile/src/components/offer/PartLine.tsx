@@ -8,11 +8,10 @@ import { PartThumbnail } from '../common/PartThumbnail';
 interface PartLineProps {
     part: PartSummary;
     thumbnailUrl?: string;
-    /** At the end of the line, such as a price. */
-    children?: ReactNode;
+    age?: string;
 }
 
-export function PartLine({ part, thumbnailUrl, children }: PartLineProps): ReactNode {
+export function PartLine({ part, thumbnailUrl, age }: PartLineProps): ReactNode {
     const carName = useCarName();
     return (
         <Row style={{ gap: 12 }}>
@@ -21,11 +20,17 @@ export function PartLine({ part, thumbnailUrl, children }: PartLineProps): React
                 <AppText bold numberOfLines={2}>
                     {part.partName}
                 </AppText>
-                <AppText size="small" color="textSecondary" numberOfLines={2}>
-                    {carName(part)}
-                </AppText>
+                <Row>
+                    <AppText size="small" color="textSecondary" numberOfLines={2} style={{ flex: 1 }}>
+                        {carName(part)}
+                    </AppText>
+                    {age && (
+                        <AppText size="caption" color="textMuted">
+                            {age}
+                        </AppText>
+                    )}
+                </Row>
             </Column>
-            {children}
         </Row>
     );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { formatPrice } from '@contract/format';
 import { readPrice } from '@contract/input/price';
@@ -17,6 +17,7 @@ const TYPING_PAUSE_MS = 900;
 export function PriceField({ form }: { form: OfferForm }): ReactNode {
     const { t, language } = useLanguage();
     const typed = useWatch({ control: form.control, name: 'price' });
+    const [isPrefilled] = useState(typed !== '');
     const hasPaused = useSettled(typed, TYPING_PAUSE_MS) === typed;
     const { value, problem } = readPrice(typed);
     const doubt = problem && hasPaused && typed !== '' ? describeProblem(problem, language) : undefined;
@@ -29,7 +30,7 @@ export function PriceField({ form }: { form: OfferForm }): ReactNode {
             error={form.errorOf('price') ?? doubt}
             inputMode="numeric"
             autoFocus
-            selectTextOnFocus
+            selectTextOnFocus={isPrefilled}
             bold
             leftToRight
             style={{ fontSize: typeSize.display, minHeight: 64 }}
