@@ -16,8 +16,6 @@ import {
 } from '../support/offer-app';
 
 const market = marketForEachTest();
-// The tab bar leaves its unread badge out of the tab's name.
-const BADGED_TAB = /^label-content-name-mismatch: <a href="\/Tabs\/Chats"[^|]*$/;
 
 test.each([
     ['en', 'light'],
@@ -32,7 +30,7 @@ test.each([
     await postRequest(market.customer, { partName: 'Left mirror', description: 'Heated' });
     const page = await market.open(merchant, { language, colorScheme, viewport: { width: 320, height: 640 } });
     const expectSound = async () => {
-        expect((await accessibilityFaults(page)).filter((fault) => !BADGED_TAB.test(fault))).toEqual([]);
+        expect(await accessibilityFaults(page)).toEqual([]);
         expect(await page.evaluate(() => document.body.scrollWidth)).toBe(320);
     };
 

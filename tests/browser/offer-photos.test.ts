@@ -84,6 +84,19 @@ test('an upload shows its progress, a failed one offers Retry, and Send waits fo
     expect(await sizesSent(merchant)).toEqual(['64x48']);
 });
 
+test('a price corrected while Send waits for a photo is not overtaken by the old one', async () => {
+    const { page, merchant } = await inPricedForm();
+    const held = [];
+    await page.route('**/media', (route) => void held.push(route));
+    await pickFiles(page, 'Gallery', [await photoFile()]);
+    await button(page, 'Send offer').click();
+    await priceField(page).fill('2500');
+    await (await eventually(() => held[0])).continue();
+    await shown(page, 'so it has not gone').waitFor();
+    await sendOffer(page);
+    expect(await offersOf(merchant)).toMatchObject([{ price: 2500, version: 1 }]);
+});
+
 test('the offer goes without a failed photo only if he confirms', async () => {
     const { page, merchant } = await inPricedForm();
     await pickFiles(page, 'Gallery', [await photoFile(80, 60)]);

@@ -53,8 +53,14 @@ export function useOfferSending({ requestId, offer, draft, market }: OfferSendin
 
     const send = async (terms: Terms): Promise<void> => {
         if (!(await meansPrice(terms.price))) return form.setFocus('price');
+        const tapped = JSON.stringify(form.getValues());
+        const mayGo = async (failedPhotos: number): Promise<boolean> => {
+            if (JSON.stringify(form.getValues()) === tapped) return failedPhotos === 0 || confirmWithout(failedPhotos);
+            form.setError('root', { message: t('offers.changedMeanwhile') });
+            return false;
+        };
         await save();
-        const sent = await sendDraft({ requestId, offerId, terms, confirmWithout });
+        const sent = await sendDraft({ requestId, offerId, terms, mayGo });
         if (!sent) return;
         if (!['sent', 'accepted', 'sold'].includes(sent.status)) {
             const status = offerStatusLabels[sent.status][language];

@@ -16,7 +16,8 @@ interface Sending {
     /** The sent offer that he is editing, if any. */
     offerId: string | undefined;
     terms: Terms;
-    confirmWithout: (failedPhotos: number) => Promise<boolean>;
+    /** Asked once the uploads have settled, which on a weak signal can be minutes after his tap. */
+    mayGo: (failedPhotos: number) => Promise<boolean>;
 }
 
 async function submit({ requestId, offerId }: Sending, terms: Terms): Promise<Offer> {
@@ -42,8 +43,7 @@ async function submitWithPhotos(sending: Sending): Promise<Offer | null> {
     const photos = draftOf(sending.requestId)?.photos;
     if (!photos) return null;
     const photoUrls = photos.flatMap(({ url }) => url ?? []);
-    const failed = photos.length - photoUrls.length;
-    if (failed > 0 && !(await sending.confirmWithout(failed))) return null;
+    if (!(await sending.mayGo(photos.length - photoUrls.length))) return null;
     return submit(sending, { ...sending.terms, photoUrls });
 }
 
