@@ -17,6 +17,8 @@ create table part_requests (
     model_key text not null default '',
     section text not null default 'either' check (section in ('front', 'rear', 'either')),
     client_id text,
+    -- Keeps long-expired requests out of the search index. No rule reads it: a chore clears it some time after expiry.
+    is_searchable boolean not null default true,
     created_at timestamptz(3) not null default now(),
     -- Hours, since a day's length depends on the session's time zone.
     expires_at timestamptz(3) not null default now() + interval '336 hours'
@@ -32,11 +34,19 @@ create index part_requests_feed on part_requests (brand_id, expires_at desc, id 
     include (customer_id) where status = 'open';
 create index part_requests_by_model on part_requests (brand_id, model_key, expires_at desc, id desc)
     include (customer_id, year, section) where status = 'open';
--- With the day in it, a search reads a day at a time, stops at a full page and never meets expired requests.
-create index part_requests_search on part_requests using gin (search, (array[brand_id]), (array[day_number(expires_at)]))
-    with (fastupdate = off) where status = 'open';
+-- With the day in it, a search for a common word need read only the latest matches.
+create index part_requests_search on part_requests using gin (search, (array[day_number(expires_at)]))
+    with (fastupdate = off) where status = 'open' and is_searchable;
 create index part_requests_customer on part_requests (customer_id, created_at desc, id desc);
 create unique index part_requests_once on part_requests (customer_id, client_id) where client_id is not null;
+
+create function make_searchable() returns trigger language plpgsql as $$
+begin
+    new.is_searchable := true;
+    return new;
+end $$;
+create trigger make_searchable before update of expires_at on part_requests
+    for each row execute function make_searchable();
 
 -- Expiry is never written to a row. Reads, triggers and the admin views all ask these functions,
 -- which PostgreSQL inlines, so that the indexes still apply.

@@ -25,6 +25,13 @@ create index public_listings_newest on public_listings (created_at desc, id desc
 create index public_listings_search on public_listings using gin (search)
     with (gin_pending_list_limit = 64) where state = 'live';
 
+-- The word for "this part of this model" starts with !, so it sorts first in every vector.
+create function same_part_word(search tsvector) returns text language sql immutable as $$
+    select (tsvector_to_array(search))[1]
+$$;
+-- A merchant's own last price for a part, hidden listings included.
+create index public_listings_own on public_listings (merchant_id, same_part_word(search), created_at desc);
+
 create view live_listings as select * from public_listings where state = 'live' and expires_at > now();
 
 -- All that the public may know of a listing. Every public read goes through it.
@@ -155,8 +162,8 @@ begin
         exit when cardinality(page) < 2;
     end loop;
     return query
-        with matches as materialized (select * from live_listings where search @@ words)
-        select * from matches where (created_at, id) < (before_time, before_id)
+        select * from (select * from live_listings where search @@ words offset 0) matches
+        where (created_at, id) < (before_time, before_id)
         order by created_at desc, id desc limit wanted;
 end $$;
 

@@ -1,12 +1,10 @@
 import type { RequestHandler, Response } from 'express';
 import { renderSitemap, renderSitemapIndex } from '../../pages/sitemap';
 import type { Context } from '../../services/context';
-import { countLiveListings, listSitemapEntries } from '../../services/listing/listing-sitemap.service';
-import { Refusal } from '../../services/refusal';
+import { countSitemapFiles, listSitemapEntries } from '../../services/listing/listing-sitemap.service';
+import { found, Refusal } from '../../services/refusal';
 import { originOf } from './site';
 
-// The protocol allows a file 50,000 addresses and 50 MB. A listing has an address in each language.
-const LISTINGS_PER_FILE = 5000;
 const FIXED_PAGES = ['/', '/parts', '/privacy', '/data-deletion'];
 
 function sendXml(response: Response, xml: string): void {
@@ -14,8 +12,7 @@ function sendXml(response: Response, xml: string): void {
 }
 
 async function sitemapFile(context: Context, origin: string, number: number): Promise<string> {
-    const listings = await listSitemapEntries(context, (number - 1) * LISTINGS_PER_FILE, LISTINGS_PER_FILE);
-    if (number > 1 && listings.length === 0) throw new Refusal('not_found');
+    const listings = found(await listSitemapEntries(context, number));
     return renderSitemap(origin, [
         ...(number === 1 ? FIXED_PAGES.map((path) => ({ path })) : []),
         ...listings.map(({ id, updatedAt }) => ({ path: `/parts/${id}`, updatedAt }))
@@ -26,7 +23,7 @@ async function sitemapFile(context: Context, origin: string, number: number): Pr
 export function serveSitemap(context: Context): RequestHandler {
     return async (request, response) => {
         const origin = originOf(context, request);
-        const files = Math.ceil((await countLiveListings(context)) / LISTINGS_PER_FILE);
+        const files = await countSitemapFiles(context);
         sendXml(response, files > 1 ? renderSitemapIndex(origin, files) : await sitemapFile(context, origin, 1));
     };
 }

@@ -25,7 +25,8 @@ export type FeedValues = [
 const BEFORE_TIME = '(select $3::timestamptz)';
 const BEFORE = `(${BEFORE_TIME}, (select $4::uuid))`;
 const BRANDS = 'coalesce((select array[$2::text] where $2 is not null), m.brand_ids)';
-const MATCHES_SEARCH = 'r.search @@ (select $6::tsquery)';
+const SEARCH = '(select $6::tsquery)';
+const MATCHES_SEARCH = `r.search @@ ${SEARCH}`;
 
 const MY_OFFER = `(select row_to_json(glance) from (select o.id, o.price, o.status ${FROM_MY_OFFER}) glance)`;
 
@@ -50,22 +51,25 @@ function byHalf(rows: number, filters: string): string {
         order by time desc, id desc limit ${rows}`;
 }
 
-/** The matches of one day after another, until the page is full. */
-function byDay(rows: number, filters: string): string {
-    const latest = `
-        select max((select max(r.expires_at) from part_requests r
-            where r.brand_id = brand and request_is_open(r) and r.expires_at <= ${BEFORE_TIME}))
+/** A common word fills the page from the two latest days. Only if it does not are the older matches read, as they are few. */
+function bySearch(rows: number, filters: string): string {
+    const ofHisBrands = `(
+        select string_agg(format('%L', '=brand:' || brand), '|')::tsquery from unnest(${BRANDS}) brand)`;
+    const latestDay = `
+        select day_number(max((select max(r.expires_at) from part_requests r
+            where r.brand_id = brand and request_is_open(r) and r.expires_at <= ${BEFORE_TIME}))) as day
         from unnest(${BRANDS}) brand`;
+    const day = 'day_number(r.expires_at)';
     // The fence leaves the planner no index but the search index, and spares the filters the rows past the page.
-    const matches = `
+    const matches = (when: string): string => `(
         select r.* from part_requests r
-        where r.status = 'open' and ${MATCHES_SEARCH} and array[r.brand_id] && ${BRANDS}
-            and array[day_number(r.expires_at)] @> array[days.day]
-        order by r.expires_at desc, r.id desc offset 0`;
+        where r.status = 'open' and r.is_searchable and r.search @@ (${SEARCH} && ${ofHisBrands}) and ${when}
+        order by r.expires_at desc, r.id desc offset 0)`;
     return `
-        select r.* from generate_series(day_number((${latest})), day_number(now()), -1) with ordinality days (day, place),
-            lateral (${newest(rows, filters, `(${matches})`)}) r
-        order by days.place limit ${rows}`;
+        select r.* from (${latestDay}) latest, lateral (
+            (${newest(rows, filters, matches(`array[${day}] && array[latest.day, latest.day - 1]`))})
+            union all (${newest(rows, filters, matches(`${day} < latest.day - 1`))})
+        ) r limit ${rows}`;
 }
 
 /** The one set aside last comes first. */
@@ -84,7 +88,7 @@ function choosePage({ skipped, searching, halves, unpriced, rows }: FeedShape): 
         ['merchant_sees(m, r)', ...more, unpriced && `not ${IS_PRICED}`].filter(Boolean).join(' and ');
     const notSkipped = `not ${IS_SKIPPED}`;
     if (skipped) return bySkip(rows, filters(searching && MATCHES_SEARCH, halves && MATCHES_HALF));
-    if (searching) return byDay(rows, filters(halves && MATCHES_HALF, notSkipped));
+    if (searching) return bySearch(rows, filters(halves && MATCHES_HALF, notSkipped));
     return (halves ? byHalf : byBrand)(rows, filters(notSkipped));
 }
 

@@ -19,18 +19,20 @@ const selectPart = statement<[string | null], PartSummary>(
     'select brand_id, model, year, part_name from public_listings where id = $1'
 );
 
-const selectAlike = statement<[(string | null)[], string | null, number], { item: string }>(`
-    select item from (
-        select distinct on (l.id) listing_json(l) as item, l.created_at, place
-        from unnest($1::text[]) with ordinality likeness (words, place),
-            find_listings(words::tsquery, 'infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff', $3 + 1) l
-        where l.id is distinct from $2::uuid
-        order by l.id, place) alike
-    order by place, created_at desc limit $3`);
+const selectNewest = statement<[words: string | null, limit: number], { item: string }>(`
+    select listing_json(l) as item
+    from find_listings($1::tsquery, 'infinity', 'ffffffff-ffff-ffff-ffff-ffffffffffff', $2) l`);
 
 /** Live listings like this one, the closest first. A hidden one only steers the choice; an unknown id gets the newest. */
 export async function similarListings({ db }: Context, id: string | null, limit: number): Promise<PublicListing[]> {
     const [part] = await selectPart(db, id);
-    const rows = await selectAlike(db, part ? likenessQueries(part) : [null], id, limit);
-    return rows.map(({ item }) => JSON.parse(item) as PublicListing);
+    const alike = new Map<string, PublicListing>();
+    for (const words of part ? likenessQueries(part) : [null]) {
+        for (const { item } of await selectNewest(db, words, limit + 1)) {
+            const listing = JSON.parse(item) as PublicListing;
+            if (listing.id !== id) alike.set(listing.id, listing);
+        }
+        if (alike.size >= limit) break;
+    }
+    return [...alike.values()].slice(0, limit);
 }

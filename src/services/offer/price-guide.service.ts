@@ -5,13 +5,12 @@ import type { Context } from '../context';
 import { positionOf } from '../paging';
 import { found } from '../refusal';
 import { ACCESS_COLUMNS, requireVisible, type RequestAccess } from '../request/request-access';
-import { samePartQuery } from '../search/search.service';
+import { samePartWord } from '../search/search.service';
 import type { Caller } from '../session/caller';
 
 const FEWEST_LISTINGS = 3;
-// These two bound the cost, and leave out prices too old to go by.
+// This bounds the cost, and leaves out prices too old to go by.
 const NEWEST_LISTINGS = 100;
-const NEWEST_OWN_OFFERS = 2000;
 
 const selectPart = statement<[requestId: string, merchantId: string], RequestAccess & Omit<PartSummary, 'year'>>(`
     select ${ACCESS_COLUMNS}, r.brand_id, r.model, r.part_name
@@ -24,17 +23,13 @@ const selectGuide = statement<
 >(`
     with editing as (select id from offers where request_id = $1 and merchant_id = $2 and status = 'sent')
     select (
-        select json_build_object('price', o.price, 'at', iso_time(o.created_at))
-        from (
-            select id, request_id, price, created_at from offers where merchant_id = $2
-            order by created_at desc, id desc limit ${NEWEST_OWN_OFFERS}) o
-        where o.id not in (select id from editing)
-            and (select r.search @@ $3::tsquery from part_requests r where r.id = o.request_id)
-        order by o.created_at desc, o.id desc limit 1
+        select json_build_object('price', price, 'at', iso_time(created_at)) from public_listings
+        where merchant_id = $2 and same_part_word(search) = $3 and id not in (select id from editing)
+        order by created_at desc limit 1
     ) as my_last, (
         select json_build_object('low', min(price), 'high', max(price), 'count', count(*),
             'middle', round((percentile_cont(0.5) within group (order by price))::numeric))
-        from find_listings($3::tsquery, $4, $5, ${NEWEST_LISTINGS})
+        from find_listings(quote_literal($3)::tsquery, $4, $5, ${NEWEST_LISTINGS})
         where id not in (select id from editing)
         having count(*) >= ${FEWEST_LISTINGS}
     ) as market`);
@@ -43,5 +38,5 @@ const selectGuide = statement<
 export async function readPriceGuide({ db }: Context, caller: Caller, requestId: string): Promise<PriceGuide> {
     const part = requireVisible((await selectPart(db, requestId, caller.userId))[0]);
     const { time, id } = positionOf(undefined);
-    return found((await selectGuide(db, requestId, caller.userId, samePartQuery(part), time, id))[0]);
+    return found((await selectGuide(db, requestId, caller.userId, samePartWord(part), time, id))[0]);
 }

@@ -30,7 +30,8 @@ function modelKey({ terms }: Description): string {
 function samePartLexeme(brandId: string, model: Description, { terms }: Description): string {
     const defining = terms.filter((term) => isThing(term) || term.role === 'system' || termsPricedApart.includes(term));
     const part = keyOfTerms(defining.some(isThing) ? defining : terms);
-    return `=${createHash('sha256')
+    // The ! is what same_part_word() in the database finds it by.
+    return `!${createHash('sha256')
         .update(`${brandId}/${modelKey(model)}/${part}`)
         .digest('base64url')
         .slice(0, 10)}`;
@@ -58,9 +59,9 @@ export function searchVectorOf({ brandId, model, year, partName }: PartSummary):
     return [filterQuery('brand', brandId), ...[...lexemes].map(quoted)].join(' ');
 }
 
-/** A tsquery for the same part of the same model in any words. */
-export function samePartQuery({ brandId, model, partName }: Part): string {
-    return quoted(samePartLexeme(brandId, describeModel(model, brandId), describePart(partName)));
+/** The one word of the index that the same part of the same model has, however it is written. */
+export function samePartWord({ brandId, model, partName }: Part): string {
+    return samePartLexeme(brandId, describeModel(model, brandId), describePart(partName));
 }
 
 /** Tsqueries for ever looser likenesses: the same part, the same model, the same kind of part, the same brand. */
@@ -69,7 +70,7 @@ export function likenessQueries(part: Part): string[] {
     const model = modelKey(describeModel(part.model, part.brandId)).split(' ');
     const things = describePart(part.partName).terms.filter(isThing);
     const narrower = [model, things.map(({ lexeme }) => lexeme)].filter(([first]) => first);
-    return [samePartQuery(part), ...narrower.map((lexemes) => [brand, ...lexemes.map(quoted)].join('&')), brand];
+    return [quoted(samePartWord(part)), ...narrower.map((lexemes) => [brand, ...lexemes.map(quoted)].join('&')), brand];
 }
 
 /** Equal for the same model in any spelling, and for its generations. */

@@ -7,12 +7,13 @@ import type { Caller } from './caller';
 
 export type CallerLoader = DataLoader<string, Caller | null>;
 
+// Inside a subquery the array's length is hidden from the planner, which then keeps one plan.
 const selectCallers = statement<[sessionIds: readonly string[]], Caller>(`
     select s.id as session_id, s.user_id, u.language, m.status as shop_status
     from sessions s
     join users u on u.id = s.user_id
     left join merchants m on m.user_id = s.user_id
-    where s.id = any ($1::uuid[]) and s.expires_at > now()`);
+    where s.id = any ((select $1::uuid[])::uuid[]) and s.expires_at > now()`);
 
 /** Calls that arrive together share one query. Nothing is cached, so a sign-out or suspension holds at once. */
 export function createCallerLoader(db: Queries): CallerLoader {
