@@ -13,7 +13,7 @@ function layer(files, folders, packages = []) {
     return { files, ignores: testFiles, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
-const sql = ['kysely', 'pg', '**/config/statement'];
+const sql = ['kysely', 'pg', '**/config/*statement'];
 const aboveServices = ['routes', 'controllers', 'middleware', 'sockets', 'pages', 'commands', 'mobile'];
 
 export default defineConfig(

@@ -3,7 +3,7 @@ import { lstat, rm } from 'node:fs/promises';
 import { createServer as createPlainServer, type Server, type ServerOptions } from 'node:http';
 import { connect, isIPv6, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { assembleApp } from './app';
+import { assembleApp, messageClassesFor } from './app';
 import { isUnixSocket, listensEverywhere } from './config/addresses';
 import type { Settings } from './config/settings';
 import { servesLocalProxy } from './config/settings-rules';
@@ -70,8 +70,10 @@ async function drain(server: Server, { live }: Context): Promise<void> {
 /** Without credentials it serves plain HTTP, of which only a local proxy's is answered. */
 export async function listen(context: Context, credentials?: Credentials): Promise<Listener> {
     const { settings } = context;
-    const server = credentials ? createSecureServer(context, credentials, patience) : createPlainServer(patience);
-    server.setTimeout(SILENCE_MS).on('request', assembleApp(context));
+    const app = assembleApp(context);
+    const options = { ...patience, ...messageClassesFor(app) };
+    const server = credentials ? createSecureServer(context, credentials, options) : createPlainServer(options);
+    server.setTimeout(SILENCE_MS).on('request', app);
     acceptSockets(context, server);
     await bind(server, settings);
     return { url: urlOf(server, settings), close: () => drain(server, context) };

@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import compression from 'compression';
+
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import { endpoints, type EndpointName, type Endpoints } from '@contract/endpoints';
 import type { Endpoint } from '@contract/endpoints/endpoint';
@@ -14,6 +14,7 @@ import { offerController } from '../controllers/offer.controller';
 import { referenceController } from '../controllers/reference.controller';
 import { requestController } from '../controllers/request.controller';
 import { shopController } from '../controllers/shop.controller';
+import { endCompressed } from '../middleware/compressed-reply';
 import { identifyCaller } from '../middleware/session.middleware';
 import type { Context } from '../services/context';
 import { JsonText } from '../services/json-text';
@@ -32,7 +33,6 @@ const handlers: Controller<Endpoints> = {
 };
 
 const readJson = promisify(express.json({ limit: limits.jsonBytes }));
-const compress = compression();
 
 async function jsonBodyOf(request: Request, response: Response): Promise<unknown> {
     // `is` gives null without a body, and false for a body of another type.
@@ -59,14 +59,15 @@ function answer(context: Context, endpoint: Endpoint, handle: Handler<Endpoint>)
         const reply = await handle(context, { caller, input, id, request, response } as Call<Endpoint>);
         const text = reply instanceof JsonText ? reply.text : JSON.stringify(reply);
         response.setHeader('Content-Type', 'application/json; charset=utf-8');
-        response.end(text);
+        if (endpoint.compressed) endCompressed(request, response, text);
+        else response.end(text);
     };
 }
 
 export function mountApi(app: Express, context: Context): void {
     for (const [name, endpoint] of Object.entries<Endpoint>(endpoints)) {
         const handle = handlers[name as EndpointName] as Handler<Endpoint>;
-        const before = endpoint.compressed ? [compress] : [];
-        app[endpoint.method](endpoint.path, ...before, answer(context, endpoint, handle));
+
+        app[endpoint.method](endpoint.path, answer(context, endpoint, handle));
     }
 }

@@ -15,7 +15,6 @@ import { found, Refusal } from '../services/refusal';
 
 const SITE_PATH = /^\/(?:(?:parts|my|privacy|data-deletion)(?:\/|$)|$)/;
 
-// Only for replies that hold no secret, since compression can leak one through their length.
 const compress = compression();
 const readForm = express.urlencoded({ limit: limits.jsonBytes });
 
@@ -40,10 +39,10 @@ function showErrors(site: Site, { log }: Context): ErrorRequestHandler {
 
 export function mountWebsite(app: Express, context: Context): void {
     const site = new Site(context);
-    app.get('/', compress, site.forEveryone(shop.showHome));
-    app.get('/parts', compress, site.forEveryone(shop.showSearch));
-    app.get('/parts/:id', compress, site.forEveryone(shop.showListing));
-    app.get('/privacy', compress, site.forEveryone(account.showPrivacy));
+    app.get('/', site.forEveryone(shop.showHome));
+    app.get('/parts', site.forEveryone(shop.showSearch));
+    app.get('/parts/:id', site.forEveryone(shop.showListing));
+    app.get('/privacy', site.forEveryone(account.showPrivacy));
     app.get('/static/:hash/:name', compress, serveStatic(site));
     app.get('/robots.txt', crawler.serveRobots(context));
     app.get('/sitemap.xml', compress, crawler.serveSitemap(context));

@@ -4,6 +4,7 @@ import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { recordId } from '@contract/input/fields';
 import { languages, type Language } from '@contract/language';
+import { endCompressed } from '../../middleware/compressed-reply';
 import { identifyCaller } from '../../middleware/session.middleware';
 import { signInAddress } from '../../pages/addresses';
 import { Assets } from '../../pages/assets/assets';
@@ -26,6 +27,11 @@ export interface PageCall {
 
 export interface CustomerCall extends PageCall {
     caller: Caller;
+}
+
+interface Audience {
+    userId?: string;
+    isPublic?: boolean;
 }
 
 /** A page to show, or the address to go on to. */
@@ -65,10 +71,12 @@ export class Site {
 
     /** The same for everyone, so it may be compressed and stored, but is asked for again on each view. */
     forEveryone(handle: PageHandler): RequestHandler {
-        return this.forVisitor((context, call) => {
-            call.response.setHeader('Cache-Control', 'no-cache').vary('Cookie');
-            return handle(context, call);
-        });
+        return async (request, response) => {
+            const call = await this.begin(request, response);
+            const page = await handle(this.context, call);
+            response.setHeader('Cache-Control', 'no-cache').vary('Cookie');
+            this.send(call, page, { isPublic: true });
+        };
     }
 
     /** Needs no sign-in, but may hold something personal. */
@@ -84,7 +92,7 @@ export class Site {
             const call = await this.begin(request, response);
             const caller = await identifyCaller(this.context, request);
             if (!caller) return this.send(call, { seeOther: signInAddress(pageBehind(request)) });
-            this.send(call, await handle(this.context, { ...call, caller }), caller.userId);
+            this.send(call, await handle(this.context, { ...call, caller }), caller);
         };
     }
 
@@ -108,14 +116,14 @@ export class Site {
         return { request, response, language: chooseLanguage(request, response) };
     }
 
-    private send({ request, response, language }: PageCall, reply: Reply, userId?: string): void {
+    private send({ request, response, language }: PageCall, reply: Reply, { userId, isPublic }: Audience = {}): void {
         if ('seeOther' in reply) return response.redirect(303, reply.seeOther);
         const { brands, assets } = this;
         const visit = { language, origin: originOf(this.context, request), brands, assets, userId };
         response.setHeader('Content-Type', 'text/html; charset=utf-8');
-        response.end(
-            `<!doctype html>${renderToString(<VisitContext.Provider value={visit}>{reply}</VisitContext.Provider>)}`
-        );
+        const html = `<!doctype html>${renderToString(<VisitContext.Provider value={visit}>{reply}</VisitContext.Provider>)}`;
+        if (isPublic) endCompressed(request, response, html);
+        else response.end(html);
     }
 }
 

@@ -1,13 +1,15 @@
 import type { VNode } from 'preact';
+import { renderToString } from 'preact-render-to-string';
 import { cities, cityLabel } from '@contract/cities';
 import type { ListingQuery } from '@contract/endpoints/listing';
 import { conditionLabels } from '@contract/format';
+import type { Bilingual } from '@contract/language';
 import { limits } from '@contract/limits';
 import { conditions } from '@contract/records/offer';
 import { HiddenFields } from '../components/form';
 import { activeBrands, choicesOf, Options, type Choice } from '../components/options';
 import { Pill } from '../components/pieces';
-import { brandName, useVisit } from '../visit';
+import { brandName, useVisit, VisitContext, type Visit } from '../visit';
 import { commonWords } from '../words/common';
 import { shopWords } from '../words/shop';
 
@@ -45,7 +47,8 @@ interface FilterProps {
 }
 
 function Filter({ name, label, any, choices, chosen, labelOf = String }: FilterProps): VNode {
-    const unlisted: Choice[] = chosen && !choices.some(([value]) => value === chosen) ? [[chosen, labelOf(chosen)]] : [];
+    const unlisted: Choice[] =
+        chosen && !choices.some(([value]) => value === chosen) ? [[chosen, labelOf(chosen)]] : [];
     return (
         <div class="field">
             <label for={name}>{label}</label>
@@ -56,11 +59,62 @@ function Filter({ name, label, any, choices, chosen, labelOf = String }: FilterP
     );
 }
 
-export function Filters({ search: { brandId, city, condition, available } }: { search: Search }): VNode {
+function FilterFields({ search: { brandId, city, condition, available } }: { search: Search }): VNode {
     const visit = useVisit();
     const { language } = visit;
     const words = shopWords[language];
     const labels = commonWords[language];
+    return (
+        <>
+            <Filter
+                name="brandId"
+                label={labels.brand}
+                any={words.anyBrand}
+                choices={choicesOf(activeBrands(visit), language)}
+                chosen={brandId}
+                labelOf={(id) => brandName(visit, id)}
+            />
+            <Filter
+                name="city"
+                label={labels.city}
+                any={words.anyCity}
+                choices={choicesOf(cities, language)}
+                chosen={city}
+            />
+            <Filter
+                name="condition"
+                label={labels.condition}
+                any={words.anyCondition}
+                choices={conditions.map((value) => [value, conditionLabels[value][language]])}
+                chosen={condition}
+            />
+            <label class="check">
+                <input type="checkbox" name="available" value="true" checked={available} />
+                {words.availableOnly}
+            </label>
+            <button class="button quiet">{words.apply}</button>
+        </>
+    );
+}
+
+const blankFields = new WeakMap<Visit['brands'], Partial<Bilingual>>();
+
+/** The lists of brands and cities are a third of a page's work, and the same on every page that has no filter. */
+function blankFieldsFor(visit: Visit): string {
+    const rendered = blankFields.get(visit.brands) ?? {};
+    blankFields.set(visit.brands, rendered);
+    return (rendered[visit.language] ??= renderToString(
+        <VisitContext.Provider value={visit}>
+            <FilterFields search={{}} />
+        </VisitContext.Provider>
+    ));
+}
+
+export function Filters({ search }: { search: Search }): VNode {
+    const { brandId, city, condition, available } = search;
+    const visit = useVisit();
+    const { language } = visit;
+    const words = shopWords[language];
     const inForce = [
         brandId && brandName(visit, brandId),
         city && cityLabel(city, language),
@@ -76,29 +130,13 @@ export function Filters({ search: { brandId, city, condition, available } }: { s
                     </span>
                     {inForce.map((label) => label && <Pill tone="brand">{label}</Pill>)}
                 </summary>
-                <div class="filter-fields">
-                    <Filter
-                        name="brandId"
-                        label={labels.brand}
-                        any={words.anyBrand}
-                        choices={choicesOf(activeBrands(visit), language)}
-                        chosen={brandId}
-                        labelOf={(id) => brandName(visit, id)}
-                    />
-                    <Filter name="city" label={labels.city} any={words.anyCity} choices={choicesOf(cities, language)} chosen={city} />
-                    <Filter
-                        name="condition"
-                        label={labels.condition}
-                        any={words.anyCondition}
-                        choices={conditions.map((value) => [value, conditionLabels[value][language]])}
-                        chosen={condition}
-                    />
-                    <label class="check">
-                        <input type="checkbox" name="available" value="true" checked={available} />
-                        {words.availableOnly}
-                    </label>
-                    <button class="button quiet">{words.apply}</button>
-                </div>
+                {inForce.some(Boolean) ? (
+                    <div class="filter-fields">
+                        <FilterFields search={search} />
+                    </div>
+                ) : (
+                    <div class="filter-fields" dangerouslySetInnerHTML={{ __html: blankFieldsFor(visit) }} />
+                )}
             </details>
         </div>
     );

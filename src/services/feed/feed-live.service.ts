@@ -10,7 +10,11 @@ interface Exceptions {
 }
 
 function exceptionsSql(hears: string, ...others: string[]): string {
-    const userIds = ['select r.customer_id', 'select m.user_id from merchants m where access_just_changed(m)', ...others];
+    const userIds = [
+        'select r.customer_id',
+        'select m.user_id from merchants m where access_just_changed(m)',
+        ...others
+    ];
     return `(
         select coalesce(json_agg(json_build_object(
             'userId', m.user_id, 'hears', ${hears}, 'matchesHalf', ${MATCHES_HALF})), '[]')
@@ -18,7 +22,7 @@ function exceptionsSql(hears: string, ...others: string[]): string {
 }
 
 const selectOpened = statement<[requestId: string], Exceptions & { item: FeedItem }>(`
-    select ${feedItemSql('false', 'null')} as item, ${exceptionsSql(
+    select ${feedItemSql('false', 'null')}::json as item, ${exceptionsSql(
         `merchant_sees(m, r) and not ${IS_SKIPPED}`,
         'select h.merchant_id from merchant_halves h where half_matches(h, r)',
         'select s.merchant_id from request_skips s where s.request_id = r.id'

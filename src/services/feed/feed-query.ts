@@ -17,17 +17,18 @@ export type FeedValues = [
     beforeTime: string,
     beforeId: string,
     limit: number,
-    ...tsquery: string[]
+    tsquery: string | null
 ];
+export const FEED_VALUE_TYPES = ['uuid', 'text', 'timestamptz', 'uuid', 'integer', 'tsquery'];
 
-// A value inside a subquery is hidden from the planner, so it keeps one plan instead of making a new one for
-// each call, which would take longer than running it.
-const BEFORE_TIME = '(select $3::timestamptz)';
-const BEFORE = `(${BEFORE_TIME}, (select $4::uuid))`;
-const BRANDS = 'coalesce((select array[$2::text] where $2 is not null), m.brand_ids)';
-const SEARCH = '(select $6::tsquery)';
+const BEFORE_TIME = '$3';
+const BEFORE = `(${BEFORE_TIME}, $4)`;
+const BRANDS = 'coalesce((select array[$2] where $2 is not null), m.brand_ids)';
+const SEARCH = '$6';
 const MATCHES_SEARCH = `r.search @@ ${SEARCH}`;
 
+// Asked once for the page, it spares most merchants a look-up for each card.
+const HAS_HALVES = '(select exists (select from merchant_halves where merchant_id = $1))';
 const MY_OFFER = `(select row_to_json(glance) from (select o.id, o.price, o.status ${FROM_MY_OFFER}) glance)`;
 
 function newest(rows: number, conditions: string, source = 'part_requests'): string {
@@ -96,8 +97,8 @@ function choosePage({ skipped, searching, halves, unpriced, rows }: FeedShape): 
 export function feedSql(shape: FeedShape): string {
     const rows = `
         select page.id, page.time,
-            (select ${feedItemSql(MATCHES_HALF, MY_OFFER)}::text from part_requests r where r.id = page.id) as item
+            (select ${feedItemSql(`${HAS_HALVES} and ${MATCHES_HALF}`, MY_OFFER)} from part_requests r where r.id = page.id) as item
         from merchants m, lateral (${choosePage(shape)}) page
         where m.user_id = $1`;
-    return pageSql(rows, '$5::integer');
+    return pageSql(rows, '$5');
 }

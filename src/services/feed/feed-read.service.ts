@@ -3,22 +3,22 @@ import type { requestEndpoints } from '@contract/endpoints/request';
 import { limits } from '@contract/limits';
 import type { Page } from '@contract/records/common';
 import type { FeedItem } from '@contract/records/request';
-import { statement } from '../../config/statement';
+import { sharedStatement } from '../../config/shared-statement';
 import type { Context } from '../context';
 import type { JsonText } from '../json-text';
 import { pageText, positionOf, type PageRow } from '../paging';
 import { compileSearch } from '../search/search.service';
 import type { Caller } from '../session/caller';
-import { feedSql, type FeedShape, type FeedValues } from './feed-query';
+import { FEED_VALUE_TYPES, feedSql, type FeedShape, type FeedValues } from './feed-query';
 
-type FeedStatement = ReturnType<typeof statement<FeedValues, PageRow>>;
+type FeedStatement = ReturnType<typeof sharedStatement<FeedValues, PageRow>>;
 
 // There are 32 shapes, of which a handful are common.
 const statements = new Map<string, FeedStatement>();
 
 function statementFor(shape: FeedShape): FeedStatement {
     const key = Object.values(shape).join();
-    const select = statements.get(key) ?? statement<FeedValues, PageRow>(feedSql(shape));
+    const select = statements.get(key) ?? sharedStatement<FeedValues, PageRow>(FEED_VALUE_TYPES, feedSql(shape));
     statements.set(key, select);
     return select;
 }
@@ -29,9 +29,8 @@ export async function readFeed(
     { brandId, q, skipped, halves, unpriced, cursor, limit }: InputOf<typeof requestEndpoints.readFeed>
 ): Promise<JsonText<Page<FeedItem>>> {
     const { time, id } = positionOf(cursor);
-    const tsquery = q && compileSearch(q).tsquery;
-    const search = tsquery ? [tsquery] : [];
+    const { tsquery } = compileSearch(q);
     const rows = (limit <= limits.page.usual ? limits.page.usual : limits.page.max) + 1;
-    const select = statementFor({ skipped, searching: search.length > 0, halves, unpriced, rows });
-    return pageText(await select(context.db, caller.userId, brandId ?? null, time, id, limit, ...search));
+    const select = statementFor({ skipped, searching: tsquery !== null, halves, unpriced, rows });
+    return pageText([await select(context.db, caller.userId, brandId ?? null, time, id, limit, tsquery)]);
 }

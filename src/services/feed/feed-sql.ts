@@ -15,11 +15,16 @@ export const FROM_MY_OFFER = `
 
 export const IS_PRICED = `exists (select ${FROM_MY_OFFER} offset 0)`;
 
-/** A FeedItem as JSON. The arguments are SQL for the two fields that depend on who reads it. */
+/**
+ * A FeedItem as JSON text. The arguments are SQL for the two fields that depend on who reads it. It is joined by hand,
+ * as row_to_json looks up each column's type for every row; whatever a user wrote goes through to_json.
+ */
 export function feedItemSql(matchesHalf: string, myOffer: string): string {
-    return `(select row_to_json(card) from (
-        select r.id, r.brand_id as "brandId", r.model, r.year, r.part_name as "partName", r.city, r.status,
-            r.offer_count as "offerCount", iso_time(r.created_at) as "createdAt", iso_time(r.expires_at) as "expiresAt",
-            r.photo_urls[1] || '${thumbnailOf('')}' as "thumbnailUrl",
-            ${matchesHalf} as "matchesHalf", ${myOffer} as "myOffer") card)`;
+    return `concat(
+        '{"id":"', r.id, '","brandId":"', r.brand_id, '","model":', to_json(r.model), ',"year":', r.year,
+        ',"partName":', to_json(r.part_name), ',"city":', to_json(r.city), ',"status":"', r.status,
+        '","offerCount":', r.offer_count, ',"createdAt":"', iso_time(r.created_at),
+        '","expiresAt":"', iso_time(r.expires_at),
+        '","thumbnailUrl":', coalesce(to_json(r.photo_urls[1] || '${thumbnailOf('')}'), 'null'),
+        ',"matchesHalf":', (${matchesHalf})::text, ',"myOffer":', coalesce(${myOffer}, 'null'), '}')`;
 }
