@@ -1,3 +1,6 @@
+require('tsx/cjs');
+const { hasPrograms } = require('./tests/support/programs.ts');
+
 const onNode = {
     testEnvironment: 'node',
     transform: {
@@ -43,7 +46,9 @@ module.exports = {
             testMatch: ['**/*.test.{ts,tsx}'],
             testPathIgnorePatterns: [...inBrowser, ...ofRelease]
         },
-        { ...onNode, displayName: 'browser', testMatch: ['**/*.test.ts'], roots: inBrowser },
+        ...(hasPrograms('chromium')
+            ? [{ ...onNode, displayName: 'browser', testMatch: ['**/*.test.ts'], roots: inBrowser }]
+            : []),
         { ...onNode, displayName: 'release', testMatch: ['**/*.test.ts'], roots: ofRelease },
         onPhone('android'),
         onPhone('ios')

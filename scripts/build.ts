@@ -12,7 +12,8 @@ const APP_SOURCES = [
     'mobile/public',
     'mobile/App.tsx',
     'mobile/index.ts',
-    'mobile/app.config.ts'
+    'mobile/app.config.ts',
+    'mobile/metro.config.js'
 ];
 const APP_STAMP = 'dist/app.stamp';
 

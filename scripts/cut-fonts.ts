@@ -1,5 +1,5 @@
-// Rewrites the fonts in mobile/assets and public, cut down to the scripts in use: run `npx tsx scripts/cut-fonts.ts`.
-import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+// Rewrites the fonts in mobile/assets and public, cut down to the letters and icons in use: run `npx tsx scripts/cut-fonts.ts`.
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import subsetFont from 'subset-font';
 
 function characters(...ranges: [first: number, last: number][]): string {
@@ -36,4 +36,22 @@ async function cutTextFonts(): Promise<void> {
     }
 }
 
-void cutTextFonts();
+/** Keeps each icon whose name stands in quotes anywhere in the app. The type checker finds one that is missing. */
+async function cutIcons(): Promise<void> {
+    const source = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
+    const files = readdirSync('mobile/src', { recursive: true, encoding: 'utf8' }).filter(
+        (file) => /\.tsx?$/.test(file) && !/__tests__|i18n/.test(file)
+    );
+    const code = files.map((file) => readFileSync(`mobile/src/${file}`, 'utf8')).join('');
+    const quoted = new Set(code.match(/(?<=['"])[a-z-]+(?=['"])/g));
+    const glyphs = JSON.parse(readFileSync(`${source}/glyphmaps/Ionicons.json`, 'utf8')) as Record<string, number>;
+    const used = Object.entries(glyphs).filter(([name]) => quoted.has(name));
+    const text = String.fromCodePoint(...used.map(([, point]) => point));
+    writeFileSync('mobile/assets/fonts/icons.json', `${JSON.stringify(Object.fromEntries(used), null, 4)}\n`);
+    writeFileSync(
+        'mobile/assets/fonts/icons.ttf',
+        await subsetFont(readFileSync(`${source}/Fonts/Ionicons.ttf`), text, { targetFormat: 'sfnt' })
+    );
+}
+
+void Promise.all([cutTextFonts(), cutIcons()]);

@@ -16,7 +16,7 @@ function readTransport({
     EXPO_PUBLIC_SERVER_URL = 'https://localhost:8443',
     SERVER_KEY_PINS = '',
     IOS_METRO
-}: NodeJS.ProcessEnv): Transport {
+}: Record<string, string | undefined>): Transport {
     if (!EXPO_PUBLIC_SERVER_URL.startsWith('https://'))
         throw new Error('EXPO_PUBLIC_SERVER_URL must start with https://');
     const pins = [...new Set(SERVER_KEY_PINS.split(/[\s,]+/).filter(Boolean))];

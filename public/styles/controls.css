@@ -299,8 +299,13 @@ textarea.input {
 }
 
 select.input {
-    padding-inline-end: 36px; appearance: none;
+    padding-inline-end: 36px;
+    appearance: none;
     background-image: conic-gradient(from -45deg at bottom, var(--text-muted) 90deg, transparent 0);
-    background-position: right 16px center; background-repeat: no-repeat; background-size: 12px 6px;
+    background-position: right 16px center;
+    background-repeat: no-repeat;
+    background-size: 12px 6px;
 }
-[dir='rtl'] select.input { background-position: left 16px center; }
+[dir='rtl'] select.input {
+    background-position: left 16px center;
+}

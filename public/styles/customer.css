@@ -135,4 +135,8 @@
 .composer .button {
     grid-area: 1 / 2;
 }
-.pinned-price { display: grid; flex: none; justify-items: end; }
+.pinned-price {
+    display: grid;
+    flex: none;
+    justify-items: end;
+}

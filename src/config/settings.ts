@@ -43,7 +43,10 @@ const environment = z.object({
         .string()
         .default('')
         .transform((text) => listOf(`EG,${text.toUpperCase()}`))
-        .refine((codes) => codes.every((code) => isSupportedCountry(code)), 'must list two-letter country codes, such as SA,AE'),
+        .refine(
+            (codes) => codes.every((code) => isSupportedCountry(code)),
+            'must list two-letter country codes, such as SA,AE'
+        ),
     PUSH_RELAY_URL: relayUrl,
     RELAY_SECRET: z
         .templateLiteral(['whsec_', z.string()], 'must start with whsec_')

@@ -13,7 +13,8 @@ export function clientAddressOf({ TRUSTED_PROXIES }: Settings, request: Incoming
 /** Whether the call was encrypted all the way from its sender. Only a trusted proxy is believed about the first leg. */
 export function arrivedOverTls({ TRUSTED_PROXIES }: Settings, { socket, headers }: IncomingMessage): boolean {
     const scheme = headers['x-forwarded-proto'];
-    if (scheme !== undefined && TRUSTED_PROXIES?.(socket.remoteAddress)) return /^https(?:, ?https)*$/.test(String(scheme));
+    if (scheme !== undefined && TRUSTED_PROXIES?.(socket.remoteAddress))
+        return /^https(?:, ?https)*$/.test(String(scheme));
     return (socket as Partial<TLSSocket>).encrypted === true;
 }
 

@@ -23,7 +23,11 @@ export function identifyCaller(
     context: Context,
     request: IncomingMessage & { [identified]?: Promise<Caller | null> }
 ): Promise<Caller | null> {
-    return (request[identified] ??= callerOf(context, request, request.headers.authorization?.replace(/^Bearer /i, '')));
+    return (request[identified] ??= callerOf(
+        context,
+        request,
+        request.headers.authorization?.replace(/^Bearer /i, '')
+    ));
 }
 
 export function visitorOf({ settings }: Context, request: Request): Visitor {

@@ -12,12 +12,21 @@ const UNITS = [
 
 function formatter(options: Intl.DateTimeFormatOptions): (time: string, language: Language) => string {
     const inCairo = { ...options, timeZone: 'Africa/Cairo' };
-    const formats = { ar: new Intl.DateTimeFormat(LOCALES.ar, inCairo), en: new Intl.DateTimeFormat(LOCALES.en, inCairo) };
+    const formats = {
+        ar: new Intl.DateTimeFormat(LOCALES.ar, inCairo),
+        en: new Intl.DateTimeFormat(LOCALES.en, inCairo)
+    };
     return (time, language) => formats[language].format(new Date(time));
 }
 
 export const formatDate = formatter({ dateStyle: 'long' });
-export const formatMoment = formatter({ day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit', hour12: true });
+export const formatMoment = formatter({
+    day: 'numeric',
+    month: 'short',
+    hour: 'numeric',
+    minute: '2-digit',
+    hour12: true
+});
 
 const ages = {
     ar: new Intl.RelativeTimeFormat(LOCALES.ar, { numeric: 'auto' }),

@@ -11,7 +11,12 @@ function xmlDocument(root: string, entries: ComponentChildren): string {
 export function renderSitemap(origin: string, pages: { path: string; updatedAt?: string }[]): string {
     const entries = pages.flatMap(({ path, updatedAt }) =>
         languages.map((language) =>
-            h('url', null, h('loc', null, origin + inLanguage(path, language)), updatedAt && h('lastmod', null, updatedAt))
+            h(
+                'url',
+                null,
+                h('loc', null, origin + inLanguage(path, language)),
+                updatedAt && h('lastmod', null, updatedAt)
+            )
         )
     );
     return xmlDocument('urlset', entries);

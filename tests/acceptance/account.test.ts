@@ -2,11 +2,10 @@ import { button, openApp, shown, signInOnPage, wordsIn } from '../support/app';
 import { launchBrowser } from '../support/browser';
 import { clientOf } from '../support/client';
 import { newMerchant, newPhone, postOffer, postRequest, signIn } from '../support/market';
-import { describeWith } from '../support/needs';
 import { startServer } from '../support/server';
 import { fillShopSetup } from '../support/shop-setup';
 
-describeWith('chromium')('accounts, through the app', () => {
+describe('accounts, through the app', () => {
     let server, browser;
     beforeAll(async () => {
         server = await startServer();

@@ -33,7 +33,9 @@ test('check 10: a request made 15 days ago is not listed, and the offer on it sh
     await expectParts(page, ['Left mirror']);
 
     await openTab(page, 'offers');
-    await shown(page, /^Expired/).first().click();
+    await shown(page, /^Expired/)
+        .first()
+        .click();
     await shown(page, 'Gearbox').first().waitFor();
     expect((await succeeded(merchant.get(`/offers/${offer.id}`))).status).toBe('expired');
 });

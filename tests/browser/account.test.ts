@@ -1,12 +1,11 @@
 import { button, openApp, shown, signInOnPage, wordsIn } from '../support/app';
 import { accessibilityFaults, launchBrowser } from '../support/browser';
 import { codeAfter, newMerchant, newPhone, setShopStatus } from '../support/market';
-import { describeWith } from '../support/needs';
 import { startServer } from '../support/server';
 import { fillShopSetup } from '../support/shop-setup';
 import { eventually } from '../support/wait';
 
-describeWith('chromium')('sign-in, shop and profile in the app', () => {
+describe('sign-in, shop and profile in the app', () => {
     let server, browser;
     beforeAll(async () => {
         server = await startServer();

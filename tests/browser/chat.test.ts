@@ -1,5 +1,6 @@
 import { button, openTab, restartWithoutSignal, shown } from '../support/app';
-import { change, say, threadOf, uploadedPhoto } from '../support/deal';
+import { change, say, threadOf } from '../support/deal';
+import { uploadPhoto } from '../support/photos';
 import { cards, marketForEachTest, savedOnPhone } from '../support/feed-app';
 import { setShopStatus } from '../support/market';
 import {
@@ -67,7 +68,7 @@ test('a thread pins the part and its current price, and carries text, photos, ev
     await pickFiles(page, 'Send a photo from the gallery', [await photoFile()]);
     const { imageUrl } = await eventually(async () => (await stored()).find(({ kind }) => kind === 'image'));
     expect((await market.customer.get(imageUrl)).status).toBe(200);
-    await reply(null, { kind: 'image', imageUrl: await uploadedPhoto(market.customer) });
+    await reply(null, { kind: 'image', imageUrl: await uploadPhoto(market.customer) });
     await eventually(async () => (await button(page, 'Open the photo').count()) === 2);
     await button(page, 'Open the photo').first().click();
     await eventually(() =>

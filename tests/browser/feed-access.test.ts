@@ -1,6 +1,6 @@
 import { button, openTab, shown, wordsIn } from '../support/app';
 import { accessibilityFaults } from '../support/browser';
-import { uploadedPhoto } from '../support/deal';
+import { uploadPhoto } from '../support/photos';
 import { corollaHalf } from '../support/feed';
 import { cardOf, marketForEachTest, openFromMenu } from '../support/feed-app';
 import { ageRequest, newMerchant, postOffer, postRequest } from '../support/market';
@@ -24,7 +24,7 @@ test.each([
     const details = {
         description: 'كهربا وبإشارة',
         vin: 'JTDBR32E720123456',
-        photoUrls: [await uploadedPhoto(customer)]
+        photoUrls: [await uploadPhoto(customer)]
     };
     await postRequest(customer, { partName: 'مراية شمال', ...details });
     const page = await market.open(merchant, { language, colorScheme, viewport: { width, height: 844 } });

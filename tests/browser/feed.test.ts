@@ -1,5 +1,5 @@
 import { button, shown } from '../support/app';
-import { uploadedPhoto } from '../support/deal';
+import { uploadPhoto } from '../support/photos';
 import { feedIds } from '../support/feed';
 import {
     cardOf,
@@ -115,7 +115,7 @@ test('a half that he notes marks and filters the requests that match it', async 
 });
 
 test('the detail shows the note, copies the VIN and opens photos full screen', async () => {
-    const photoUrls = [await uploadedPhoto(market.customer), await uploadedPhoto(market.customer)];
+    const photoUrls = [await uploadPhoto(market.customer), await uploadPhoto(market.customer)];
     await ask('Gearbox', { description: 'Automatic, 1.6', vin: 'JTDBR32E720123456', photoUrls });
     const page = await market.open(undefined, { permissions: ['clipboard-read', 'clipboard-write'] });
     await shown(page, 'Gearbox').click();

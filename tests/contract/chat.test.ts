@@ -1,6 +1,7 @@
 import { conversation as conversationRecord, message as messageRecord } from '@contract/records/chat';
 import { succeeded } from '../support/client';
-import { change, everyItem, recordQueuedPushes, refusalOf, say, threadOf, uploadedPhoto } from '../support/deal';
+import { change, everyItem, recordQueuedPushes, refusalOf, say, threadOf } from '../support/deal';
+import { uploadPhoto } from '../support/photos';
 import { ageRequest, newMerchant, postOffer, postRequest, setShopStatus, signIn } from '../support/market';
 import { startServer } from '../support/server';
 
@@ -134,7 +135,7 @@ test('a suspended merchant reads but cannot send, and is told why in his languag
 });
 
 test('an image must be his own upload, and then the other side can see it', async () => {
-    const [own, foreign] = [await uploadedPhoto(merchant), await uploadedPhoto(customer)];
+    const [own, foreign] = [await uploadPhoto(merchant), await uploadPhoto(customer)];
     const send = (imageUrl) => say(merchantSide, threadId, '', { kind: 'image', imageUrl });
 
     expect(Object.keys((await send(foreign)).error.fields)).toEqual(['imageUrl']);

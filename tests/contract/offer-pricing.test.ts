@@ -1,6 +1,7 @@
 import { offer as offerRecord } from '@contract/records/offer';
 import { clientOf, succeeded } from '../support/client';
-import { accept, change, recordQueuedPushes, refusalOf, threadOf, uploadedPhoto } from '../support/deal';
+import { accept, change, recordQueuedPushes, refusalOf, threadOf } from '../support/deal';
+import { uploadPhoto } from '../support/photos';
 import { ageRequest, newMerchant, postOffer, postRequest, setShopStatus, signIn } from '../support/market';
 import { startServer } from '../support/server';
 
@@ -140,7 +141,7 @@ test('a note keeps its text, without what PostgreSQL cannot store', async () => 
 });
 
 test("he can attach his own photos, and another's photo undoes the whole save", async () => {
-    const [own, foreign] = [await uploadedPhoto(merchant), await uploadedPhoto(customer)];
+    const [own, foreign] = [await uploadPhoto(merchant), await uploadPhoto(customer)];
     expect(await refusalOf(price({ photoUrls: [own, foreign], clientId: 'kept' }))).toEqual([400, 'invalid_input']);
     expect(await offerCount()).toBe(0);
     expect(await pushesOf(customer)).toEqual([]);

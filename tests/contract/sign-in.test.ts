@@ -119,7 +119,10 @@ describe('an account', () => {
     test("is not joined to a shop by the shop's contact number", async () => {
         const contact = newPhone();
         const merchant = await newMerchant(server, { phone: contact });
-        expect((await merchant.get('/me')).body).toMatchObject({ user: { role: 'merchant' }, merchant: { phone: contact } });
+        expect((await merchant.get('/me')).body).toMatchObject({
+            user: { role: 'merchant' },
+            merchant: { phone: contact }
+        });
         expect((await (await signIn(server, contact)).get('/me')).body.merchant).toBeNull();
     });
 

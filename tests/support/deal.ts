@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import { succeeded } from './client';
 
 /** `[status, code]`, to compare a refusal in one line. */
@@ -39,11 +38,6 @@ export function say({ socket }, conversationId, body, fields = {}) {
         body,
         ...fields
     });
-}
-
-export async function uploadedPhoto(client) {
-    const picture = sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } });
-    return (await succeeded(client.upload(await picture.jpeg().toBuffer()))).url;
 }
 
 /** Copies each push job as it is queued, since the worker deletes them. Gives a reader of one user's push kinds. */

@@ -28,7 +28,11 @@ export async function confirm(page, action) {
 }
 
 /** A customer who acts through the website, signed in on a phone of his own. `browser` is from `launchBrowser`. */
-export async function siteCustomer(server, browser, { identifier = newPhone(), name = 'Mona', language = 'en', ...phone } = {}) {
+export async function siteCustomer(
+    server,
+    browser,
+    { identifier = newPhone(), name = 'Mona', language = 'en', ...phone } = {}
+) {
     const page = await browser.newPhone({ language, ...phone });
     await page.goto(`/my/sign-in?lang=${language}`);
     await completeSignIn(server, page, { identifier, name });
@@ -46,7 +50,8 @@ export async function siteCustomer(server, browser, { identifier = newPhone(), n
             await page.goto('/my/requests/new');
             await page.locator('#brandId').selectOption(brandId);
             const usual = { model: 'Corolla', year: 2015, partName: 'Left mirror', city: 'Giza' };
-            for (const [field, value] of Object.entries({ ...usual, ...fields })) await page.locator(`#${field}`).fill(String(value));
+            for (const [field, value] of Object.entries({ ...usual, ...fields }))
+                await page.locator(`#${field}`).fill(String(value));
             await page.locator('#photos').setInputFiles(photos);
             await submit(page);
             const [, requestId] = /requests\/([0-9a-f-]{36})/.exec(page.url()) ?? [];

@@ -21,8 +21,8 @@ export function useFeedQuery(filters: FeedFilters): UseInfiniteQueryResult<FeedP
         getNextPageParam: ({ nextCursor }) => nextCursor,
         placeholderData: () => sketchOf(filters),
         refetchOnMount: false,
-refetchOnReconnect: false,
-refetchOnWindowFocus: false,
+        refetchOnReconnect: false,
+        refetchOnWindowFocus: false,
         ...(isPassing ? { gcTime: 0 } : { meta: { offline: true } })
     }) as UseInfiniteQueryResult<FeedPages>;
 }

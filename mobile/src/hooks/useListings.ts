@@ -69,7 +69,10 @@ export function useListingSearch(filters: ListingFilters): ListingSearch {
 }
 
 function dropListing(id: string): void {
-    const without = (page: ListingPage): ListingPage => ({ ...page, items: page.items.filter((item) => item.id !== id) });
+    const without = (page: ListingPage): ListingPage => ({
+        ...page,
+        items: page.items.filter((item) => item.id !== id)
+    });
     queryClient.setQueriesData<ListingPages>(
         everySearch,
         (results) => results && { ...results, pages: results.pages.map(without) }

@@ -72,7 +72,11 @@ export function useOfferDraft(requestId: string, offer: Offer | undefined): Offe
     });
 
     const discard = async (): Promise<void> => {
-        const question = { title: t('offers.discardTitle'), confirmLabel: t('offers.discardConfirm'), destructive: true };
+        const question = {
+            title: t('offers.discardTitle'),
+            confirmLabel: t('offers.discardConfirm'),
+            destructive: true
+        };
         if (!(await askToConfirm(question))) return;
         dropDraft(requestId);
         reset(start.fields);

@@ -8,7 +8,8 @@ import { useAction, type Action } from './useAction';
 import { useLanguage } from './useLanguage';
 
 export function useKeptPhotoUri(id: string): string | undefined {
-    return useQuery({ queryKey: ['keptPhoto', id], queryFn: () => keptPhotoUri(id), networkMode: 'always', gcTime: 0 }).data;
+    return useQuery({ queryKey: ['keptPhoto', id], queryFn: () => keptPhotoUri(id), networkMode: 'always', gcTime: 0 })
+        .data;
 }
 
 interface PhotoPicking {

@@ -26,7 +26,9 @@ function useMarkingRead(conversationId: string, messages: Message[] | undefined)
     const userId = useSessionStore((session) => session.userId);
     const isAppInFront = useSyncExternalStore(watchAppFocus, () => focusManager.isFocused());
     const isInView = useIsFocused() && isAppInFront;
-    const unreadSeq = isInView ? messages?.find(({ senderId, readAt }) => senderId !== userId && !readAt)?.seq : undefined;
+    const unreadSeq = isInView
+        ? messages?.find(({ senderId, readAt }) => senderId !== userId && !readAt)?.seq
+        : undefined;
     const markRead = (): void => {
         if (unreadSeq && socket.connected) socket.emit('message:read', { conversationId });
     };

@@ -12,7 +12,11 @@ export function OfferFormScreen({ route }: ScreenProps<'OfferForm'>): ReactNode 
     const { part, offer, obstacle, awaited } = useOfferSubject(requestId, offerId);
     return (
         <Screen title={t(offer?.status === 'sent' ? 'offers.editTitle' : 'offers.newTitle')}>
-            {part ? <OfferEditor requestId={requestId} part={part} offer={offer} obstacle={obstacle} /> : <Awaiting query={awaited} />}
+            {part ? (
+                <OfferEditor requestId={requestId} part={part} offer={offer} obstacle={obstacle} />
+            ) : (
+                <Awaiting query={awaited} />
+            )}
         </Screen>
     );
 }

@@ -14,7 +14,11 @@ import { useLanguage } from '../hooks/useLanguage';
 import type { ScreenProps } from '../navigation/routes';
 
 /** Leads to the offer, or to making one. In a thread where he is the customer it only informs. */
-function ThreadSubject({ conversation: { part, offer, requestId, merchantId } }: { conversation: Conversation }): ReactNode {
+function ThreadSubject({
+    conversation: { part, offer, requestId, merchantId }
+}: {
+    conversation: Conversation;
+}): ReactNode {
     const { t } = useLanguage();
     const navigation = useNavigation();
     const shop = useShop();
@@ -31,7 +35,11 @@ function ThreadSubject({ conversation: { part, offer, requestId, merchantId } }:
     return (
         <PinnedPart part={part} offer={offer}>
             {isSeller && shop.status === 'approved' && (
-                <Button compact label={t('offers.newTitle')} onPress={() => navigation.navigate('OfferForm', { requestId })} />
+                <Button
+                    compact
+                    label={t('offers.newTitle')}
+                    onPress={() => navigation.navigate('OfferForm', { requestId })}
+                />
             )}
         </PinnedPart>
     );
@@ -44,7 +52,9 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactNode {
     return (
         <Screen title={query.data ? otherName(query.data) : t('chat.chat')}>
             <Loaded query={query}>
-                {(conversation) => <Thread conversationId={conversation.id} pinned={<ThreadSubject conversation={conversation} />} />}
+                {(conversation) => (
+                    <Thread conversationId={conversation.id} pinned={<ThreadSubject conversation={conversation} />} />
+                )}
             </Loaded>
         </Screen>
     );

@@ -15,7 +15,10 @@ export function itemsOf<Item extends { id: string }>(list: Pages<Item> | undefin
 }
 
 /** Looks through every cached list under the key, so that a record opens at once, and offline. */
-export function findListed<Item extends { id: string }>(queryKey: QueryKey, matches: (item: Item) => boolean): Item | undefined {
+export function findListed<Item extends { id: string }>(
+    queryKey: QueryKey,
+    matches: (item: Item) => boolean
+): Item | undefined {
     return queryClient
         .getQueriesData<Pages<Item>>({ queryKey })
         .flatMap(([, list]) => itemsOf(list))

@@ -33,7 +33,8 @@ export function findConversation(matches: (conversation: Conversation) => boolea
 
 /** A thread that he has never opened is left to be read when he does. */
 export function changeThread(id: string, change: (messages: Message[]) => Message[]): void {
-    if (queryClient.getQueryState(messagesKey(id))) queryClient.setQueryData(messagesKey(id), inPages(change(heldIn(id))));
+    if (queryClient.getQueryState(messagesKey(id)))
+        queryClient.setQueryData(messagesKey(id), inPages(change(heldIn(id))));
 }
 
 let nextRefresh: ReturnType<typeof setTimeout> | undefined;
@@ -41,14 +42,18 @@ let nextRefresh: ReturnType<typeof setTimeout> | undefined;
 /** Reads the Chats tab and its badge again, once for a burst of events. */
 export function refreshChats(): void {
     clearTimeout(nextRefresh);
-    nextRefresh = setTimeout(() => [conversationsKey, unreadKey].forEach((key) => void readAgain(key)), REFRESH_PAUSE_MS);
+    nextRefresh = setTimeout(
+        () => [conversationsKey, unreadKey].forEach((key) => void readAgain(key)),
+        REFRESH_PAUSE_MS
+    );
 }
 
 export function noteMessage(message: Message): void {
     const id = message.conversationId;
     changeThread(id, (held) => mergeMessages(held, [message]));
     const held = heldIn(id);
-    if (wholeUpTo(held) !== held[0]?.seq) void queryClient.invalidateQueries({ queryKey: messagesKey(id) }, { cancelRefetch: false });
+    if (wholeUpTo(held) !== held[0]?.seq)
+        void queryClient.invalidateQueries({ queryKey: messagesKey(id) }, { cancelRefetch: false });
     refreshChats();
 }
 

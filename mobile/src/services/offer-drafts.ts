@@ -25,7 +25,11 @@ export function draftOf(requestId: string): Draft | undefined {
 }
 
 /** Resolves once it is on disk. Without `start`, a draft that has been sent or thrown away stays gone. */
-export async function changeDraft(requestId: string, change: (draft: Draft) => Partial<Draft>, start?: Draft): Promise<void> {
+export async function changeDraft(
+    requestId: string,
+    change: (draft: Draft) => Partial<Draft>,
+    start?: Draft
+): Promise<void> {
     const draft = draftOf(requestId) ?? start;
     if (!draft) return;
     const changed = { ...draft, ...change(draft), savedAt: serverNow() };

@@ -68,7 +68,12 @@ export const showRequest: PageHandler<CustomerCall> = async (context, call) => (
 
 export const accept = move(
     (context, { request, caller }) =>
-        acceptOffer(context, caller, idIn(request, 'offerId'), parseOrRefuse(offerEndpoints.acceptOffer.input, textsOf(request.body))),
+        acceptOffer(
+            context,
+            caller,
+            idIn(request, 'offerId'),
+            parseOrRefuse(offerEndpoints.acceptOffer.input, textsOf(request.body))
+        ),
     offerIs('agreed')
 );
 

@@ -22,7 +22,12 @@ export const showSearch: PageHandler = async (context, { request, response }) =>
     const { query } = request;
     try {
         const search = parseOrRefuse(searchQuery, query);
-        return <SearchPage search={search} outcome={{ found: (await searchListings(context, { ...search, limit })).value }} />;
+        return (
+            <SearchPage
+                search={search}
+                outcome={{ found: (await searchListings(context, { ...search, limit })).value }}
+            />
+        );
     } catch (error) {
         const [problem] = Object.values((error instanceof Refusal && error.details.fields) || {});
         if (!problem) throw error;

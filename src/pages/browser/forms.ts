@@ -30,7 +30,8 @@ async function suggestModels(brand: HTMLSelectElement): Promise<void> {
     const brandId = brand.value;
     const reply = await fetch(`/my/models?${new URLSearchParams({ brandId })}`);
     const models = (await reply.json()) as string[];
-    if (brand.value === brandId) document.getElementById('models')?.replaceChildren(...models.map((name) => new Option('', name)));
+    if (brand.value === brandId)
+        document.getElementById('models')?.replaceChildren(...models.map((name) => new Option('', name)));
 }
 
 const DOUBLE_TAP_MS = 5000;

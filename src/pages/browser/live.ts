@@ -38,7 +38,11 @@ function announce(offer: Offer): void {
     const part = document.createElement('bdi');
     const text = document.createElement('span');
     part.textContent = offer.part.partName;
-    text.append(`${(offer.version > 1 ? CHANGED_OFFER : NEW_OFFER)[language]}: `, part, ` · ${formatPrice(offer.price, language)}`);
+    text.append(
+        `${(offer.version > 1 ? CHANGED_OFFER : NEW_OFFER)[language]}: `,
+        part,
+        ` · ${formatPrice(offer.price, language)}`
+    );
     link.href = `/my/requests/${offer.requestId}`;
     link.dataset.icon = 'tag';
     link.append(text);

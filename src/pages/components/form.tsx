@@ -65,13 +65,19 @@ export function Field(props: FieldProps & { children: (control: ControlProps) =>
 type Typing = Pick<InputHTMLAttributes, 'inputMode' | 'autocomplete' | 'autocapitalize' | 'autofocus' | 'dir' | 'list'>;
 
 export function TextField({ typing, ...field }: FieldProps & { typing?: Typing }): VNode {
-    return <Field {...field}>{(control) => <input {...control} {...typing} value={field.form.values[field.name]} />}</Field>;
+    return (
+        <Field {...field}>
+            {(control) => <input {...control} {...typing} value={field.form.values[field.name]} />}
+        </Field>
+    );
 }
 
 export function TextArea({ rows, placeholder, ...field }: FieldProps & { rows: number; placeholder?: string }): VNode {
     return (
         <Field {...field}>
-            {(control) => <textarea {...control} rows={rows} placeholder={placeholder} value={field.form.values[field.name]} />}
+            {(control) => (
+                <textarea {...control} rows={rows} placeholder={placeholder} value={field.form.values[field.name]} />
+            )}
         </Field>
     );
 }

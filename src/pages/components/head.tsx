@@ -50,7 +50,9 @@ export function Head({ title, path, description, indexed, image, ogType, scripts
             <meta property="og:description" content={summary} />
             <meta property="og:image" content={origin + (image ?? assets.urlOf('share.png'))} />
             {metadata}
-            {scripts?.map((name) => <script type="module" src={assets.urlOf(`${name}.js`)} />)}
+            {scripts?.map((name) => (
+                <script type="module" src={assets.urlOf(`${name}.js`)} />
+            ))}
         </head>
     );
 }

@@ -17,7 +17,11 @@ export function Pill({ tone, icon, children }: { tone?: Tone; icon?: Icon; child
 
 export function Notice({ tone, children }: { tone: Tone; children: ComponentChildren }): VNode {
     return (
-        <p class={`notice tone-${tone}`} role={tone === 'danger' ? 'alert' : 'status'} data-icon={tone === 'success' ? 'check' : 'alert'}>
+        <p
+            class={`notice tone-${tone}`}
+            role={tone === 'danger' ? 'alert' : 'status'}
+            data-icon={tone === 'success' ? 'check' : 'alert'}
+        >
             <span>{children}</span>
         </p>
     );

@@ -22,7 +22,13 @@ export function AccountPage({ user, form, saved }: { user: User; form: FormState
                     <RefusalNotice code={form.refusal} />
                     {saved && <Notice tone="success">{words.saved}</Notice>}
                     <HiddenFields values={{ next }} />
-                    <TextField form={form} name="name" label={words.name} hint={words.nameHint} typing={{ autocomplete: 'given-name' }} />
+                    <TextField
+                        form={form}
+                        name="name"
+                        label={words.name}
+                        hint={words.nameHint}
+                        typing={{ autocomplete: 'given-name' }}
+                    />
                     <button class="button">{next ? words.proceed : words.save}</button>
                 </form>
                 {!next && (

@@ -43,10 +43,22 @@ function Actions({ offer }: { offer: ReceivedOffer }): VNode {
                 {words.chat}
             </a>
             {offer.status === 'sent' && (
-                <Confirm action={`${address}/decline`} label={words.decline} question={words.declineQuestion} answer={words.declineYes} destructive />
+                <Confirm
+                    action={`${address}/decline`}
+                    label={words.decline}
+                    question={words.declineQuestion}
+                    answer={words.declineYes}
+                    destructive
+                />
             )}
             {offer.status === 'accepted' && (
-                <Confirm action={`${address}/decline`} label={words.backOut} question={words.backOutQuestion} answer={words.backOutYes} destructive />
+                <Confirm
+                    action={`${address}/decline`}
+                    label={words.backOut}
+                    question={words.backOutQuestion}
+                    answer={words.backOutYes}
+                    destructive
+                />
             )}
         </div>
     );

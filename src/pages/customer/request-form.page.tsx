@@ -27,28 +27,52 @@ export function RequestFormPage({ form, models }: { form: FormState; models: str
     const labels = commonWords[language];
     const { brandId, model, year, partName, formId } = form.values;
     return (
-        <Layout scripts={['forms']} title={labels.ask} path={withQuery('/my/requests/new', { brandId, model, year, partName })}>
+        <Layout
+            scripts={['forms']}
+            title={labels.ask}
+            path={withQuery('/my/requests/new', { brandId, model, year, partName })}
+        >
             <div class="wrap narrow page stack">
                 <div>
                     <h1>{labels.ask}</h1>
                     <p class="secondary">{words.formHint}</p>
                 </div>
-                <form class="card panel trimmed stack" method="post" action="/my/requests/new" enctype="multipart/form-data" noValidate>
+                <form
+                    class="card panel trimmed stack"
+                    method="post"
+                    action="/my/requests/new"
+                    enctype="multipart/form-data"
+                    noValidate
+                >
                     <RefusalNotice code={form.refusal} />
                     <HiddenFields values={{ formId }} />
                     <div class="pair">
                         <Field form={form} name="brandId" label={labels.brand}>
                             {(control) => (
                                 <select {...control}>
-                                    <Options choices={[['', words.chooseBrand], ...choicesOf(activeBrands(visit), language)]} chosen={brandId} />
+                                    <Options
+                                        choices={[['', words.chooseBrand], ...choicesOf(activeBrands(visit), language)]}
+                                        chosen={brandId}
+                                    />
                                 </select>
                             )}
                         </Field>
-                        <TextField form={form} name="model" label={labels.model} typing={{ list: 'models', autocomplete: 'off' }} />
+                        <TextField
+                            form={form}
+                            name="model"
+                            label={labels.model}
+                            typing={{ list: 'models', autocomplete: 'off' }}
+                        />
                     </div>
                     <div class="pair">
                         <TextField form={form} name="year" label={labels.year} typing={{ inputMode: 'numeric' }} />
-                        <TextField form={form} name="vin" label={words.vin} optional typing={{ dir: 'ltr', autocapitalize: 'characters' }} />
+                        <TextField
+                            form={form}
+                            name="vin"
+                            label={words.vin}
+                            optional
+                            typing={{ dir: 'ltr', autocapitalize: 'characters' }}
+                        />
                     </div>
                     <TextField form={form} name="partName" label={words.partName} hint={words.partNameHint} />
                     <TextArea form={form} name="description" label={words.description} rows={3} optional />

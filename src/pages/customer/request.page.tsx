@@ -82,10 +82,18 @@ export function RequestPage({ request, offers, refusal }: RequestPageProps): VNo
                 <div class="stack" id="request" data-live>
                     <Details request={request} />
                     {offers.length > 0 && <Offers offers={offers} />}
-                    {offers.length === 0 && isOpen && <EmptyState icon="clock" title={words.waiting} hint={words.waitingHint} />}
+                    {offers.length === 0 && isOpen && (
+                        <EmptyState icon="clock" title={words.waiting} hint={words.waitingHint} />
+                    )}
                     <div class="row">
                         {isOpen && (
-                            <Confirm action={`${path}/close`} label={words.close} question={words.closeQuestion} answer={words.closeYes} destructive />
+                            <Confirm
+                                action={`${path}/close`}
+                                label={words.close}
+                                question={words.closeQuestion}
+                                answer={words.closeYes}
+                                destructive
+                            />
                         )}
                         {(request.status === 'closed' || request.status === 'expired') && (
                             <a class="button gold" href={askAddress(request)}>

@@ -40,7 +40,12 @@ function Bubble({ message, own }: { message: Message; own: boolean }): VNode {
             </p>
             <small>
                 {time}{' '}
-                {own && <span data-icon={message.readAt ? 'ticks' : 'check'}> {message.readAt ? words.read : words.delivered}</span>}
+                {own && (
+                    <span data-icon={message.readAt ? 'ticks' : 'check'}>
+                        {' '}
+                        {message.readAt ? words.read : words.delivered}
+                    </span>
+                )}
             </small>
         </li>
     );
@@ -50,7 +55,12 @@ function PinnedPart({ conversation, title }: { conversation: Conversation; title
     const { language, userId } = useVisit();
     const { part, offer, customerId, requestId } = conversation;
     return (
-        <a class="card entry" id="pinned" data-live href={customerId === userId ? `/my/requests/${requestId}` : undefined}>
+        <a
+            class="card entry"
+            id="pinned"
+            data-live
+            href={customerId === userId ? `/my/requests/${requestId}` : undefined}
+        >
             <div>
                 <h1>
                     <bdi>{title}</bdi>
@@ -100,7 +110,15 @@ export function ThreadPage({ conversation, messages, cursor, form }: ThreadPageP
                 <RefusalNotice code={form.refusal} />
                 <form class="composer" method="post" action={path} enctype="multipart/form-data" noValidate>
                     <HiddenFields values={{ formId: form.values.formId }} />
-                    <TextArea form={form} name="body" label={words.message} rows={1} optional labelUnseen placeholder={words.message} />
+                    <TextArea
+                        form={form}
+                        name="body"
+                        label={words.message}
+                        rows={1}
+                        optional
+                        labelUnseen
+                        placeholder={words.message}
+                    />
                     <PhotoField form={form} label={words.addPhoto} />
                     <button class="button" data-icon="send">
                         {words.send}

@@ -9,7 +9,10 @@ import { commonWords } from '../words/common';
 export function ErrorPage({ code, path }: { code: ErrorCode; path: string }): VNode {
     const { language } = useVisit();
     const words = commonWords[language];
-    const [title, hint] = code === 'not_found' ? [words.noSuchPage, words.noSuchPageHint] : [words.failed, errorCatalogue[code][language]];
+    const [title, hint] =
+        code === 'not_found'
+            ? [words.noSuchPage, words.noSuchPageHint]
+            : [words.failed, errorCatalogue[code][language]];
     return (
         <Layout title={title} path={path}>
             <div class="wrap narrow page">

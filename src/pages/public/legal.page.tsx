@@ -60,7 +60,13 @@ export function DeletionPage({ stage }: { stage: 'signedOut' | 'signedIn' | 'rec
                     </>
                 )}
                 {stage === 'signedIn' && (
-                    <Confirm action="/data-deletion" label={words.askDeletion} question={words.deletionQuestion} answer={words.deletionYes} destructive />
+                    <Confirm
+                        action="/data-deletion"
+                        label={words.askDeletion}
+                        question={words.deletionQuestion}
+                        answer={words.deletionYes}
+                        destructive
+                    />
                 )}
             </div>
         </Layout>

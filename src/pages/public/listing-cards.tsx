@@ -34,7 +34,9 @@ function ListingCard({ listing }: { listing: PublicListing }): VNode {
                         <CarName part={listing} />
                     </p>
                     <p class="pills">
-                        {listing.availability !== 'available' && <AvailabilityPill availability={listing.availability} />}
+                        {listing.availability !== 'available' && (
+                            <AvailabilityPill availability={listing.availability} />
+                        )}
                         <TermPills terms={listing} />
                     </p>
                     <p class="price">{formatPrice(listing.price, language)}</p>

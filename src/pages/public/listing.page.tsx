@@ -19,7 +19,10 @@ function Summary({ listing }: { listing: PublicListing }): VNode {
     const hints = { available: words.askHint, reserved: words.reservedHint, sold: words.soldHint };
     const facts = [
         [commonWords[language].condition, conditionLabels[listing.condition][language]],
-        [words.warranty, listing.warrantyDays === null ? words.notStated : formatWarranty(listing.warrantyDays, language)],
+        [
+            words.warranty,
+            listing.warrantyDays === null ? words.notStated : formatWarranty(listing.warrantyDays, language)
+        ],
         [words.shopCity, cityLabel(listing.city, language)],
         [words.pricedOn, formatDate(listing.updatedAt, language)]
     ];
@@ -60,7 +63,12 @@ export function ListingPage({ listing, similar }: { listing: PublicListing; simi
     const name = partTitle(visit, listing);
     const price = formatPrice(listing.price, language);
     const availability = availabilityLabels[listing.availability][language];
-    const description = [price, conditionLabels[listing.condition][language], cityLabel(listing.city, language), availability].join(' · ');
+    const description = [
+        price,
+        conditionLabels[listing.condition][language],
+        cityLabel(listing.city, language),
+        availability
+    ].join(' · ');
     return (
         <Layout
             title={`${name} · ${price}${listing.availability === 'available' ? '' : ` · ${availability}`}`}

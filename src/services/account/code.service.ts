@@ -41,7 +41,9 @@ const tryCode = statement<Hashes, { matched: boolean }>(`
         and sent_at > now() - interval '${CODE_MINUTES} minutes'
     returning code_hash is null as matched`);
 
-export const deleteOldCodes = statement<[], never>(`delete from sign_in_codes where sent_at < now() - interval '1 day'`);
+export const deleteOldCodes = statement<[], never>(
+    `delete from sign_in_codes where sent_at < now() - interval '1 day'`
+);
 
 function hashesOf({ signingKey }: Context, identifier: string, code: string): Hashes {
     return [keyedHash(signingKey, 'destination', identifier), keyedHash(signingKey, 'code', `${identifier} ${code}`)];

@@ -35,7 +35,9 @@ function readWord({ tokens, terms, isKnown }: Word, fits: (term: Term) => boolea
 function lexemesOf({ term, words }: Mention, isOnOffer: boolean): string[] {
     const inside = [...words, ...term.related].filter((word) => word !== term);
     return [
-        ...[term, ...term.broader].map((kind) => (isOnOffer || kind.role !== 'part' ? kind.lexeme : contextLexeme(kind))),
+        ...[term, ...term.broader].map((kind) =>
+            isOnOffer || kind.role !== 'part' ? kind.lexeme : contextLexeme(kind)
+        ),
         ...inside.map((word) => (word.role === 'part' ? contextLexeme(word) : word.lexeme))
     ];
 }

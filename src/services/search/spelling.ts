@@ -19,7 +19,10 @@ const shortenings = (word: string): string[] => Array.from(word, (_, at) => word
 
 /** Borrowed words have no settled vowels in Arabic letters, so their consonants are what names them. */
 function outlineOf(word: string): string {
-    return word.replace(/(?<=.)[اوي]|ه$/g, '').replace(/[صث]/g, 'س').replaceAll('ط', 'ت');
+    return word
+        .replace(/(?<=.)[اوي]|ه$/g, '')
+        .replace(/[صث]/g, 'س')
+        .replaceAll('ط', 'ت');
 }
 
 // Two words are one edit apart only if they, or each less one letter, are equal.

@@ -59,7 +59,8 @@ function codeAt(tokens: string[], at: number): Word | undefined {
     const codes = (isLatin(letters) && isFree ? [letters] : said).map((start) => start + number);
     const known = codes.map((code) => entries.get(code)).find(Boolean);
     // ال and في are far more often words than letters.
-    if (!codes[0] || (!known && entries.get(letters)?.terms[0]?.role === 'grammar' && !isLatin(letters))) return undefined;
+    if (!codes[0] || (!known && entries.get(letters)?.terms[0]?.role === 'grammar' && !isLatin(letters)))
+        return undefined;
     return { tokens: [letters, number], terms: known?.terms ?? [plainTerm(codes[0])], isKnown: true };
 }
 
@@ -89,7 +90,7 @@ function singleWords(token: string): Word[] {
 
 export function wordsOf(tokens: string[]): Word[] {
     const words: Word[] = [];
-    for (let at = 0; at < tokens.length; ) {
+    for (let at = 0; at < tokens.length;) {
         const joined = compoundAt(tokens, at) ?? codeAt(tokens, at);
         words.push(...(joined ? [joined] : singleWords(tokens[at] ?? '')));
         at += joined?.tokens.length ?? 1;

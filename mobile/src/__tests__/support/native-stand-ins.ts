@@ -25,6 +25,13 @@ jest.mock('expo-image', () => ({
     })
 }));
 
+jest.mock('expo-file-system', () => ({
+    Paths: {},
+    Directory: class {
+        exists = false;
+    }
+}));
+
 jest.mock('expo-secure-store', () => {
     const values = new Map();
     return {

@@ -1,5 +1,7 @@
 import { Agent } from 'node:https';
 import axios from 'axios';
+import { WebSocket as WebSocketTransport } from 'engine.io-client';
+import WebSocket from 'ws';
 import { startServer } from '../../../../tests/support/server';
 import * as address from '../../constants/server';
 import { queryClient } from '../../services/query-cache';
@@ -13,7 +15,13 @@ export async function connectAppToServer() {
     axios.defaults.proxy = false;
     axios.defaults.httpsAgent = new Agent({ ca: server.ca });
     socket.io.uri = server.url;
-    Object.assign(socket.io.opts, { ca: server.ca, transports: [require('socket.io-client').NodeWebSocket] });
+    socket.io.opts.transports = [
+        class extends WebSocketTransport {
+            createSocket(uri) {
+                return new WebSocket(uri, { ca: server.ca });
+            }
+        }
+    ];
     // A timer for dropping unused queries would keep Jest from exiting.
     const { queries, ...others } = queryClient.getDefaultOptions();
     queryClient.setDefaultOptions({

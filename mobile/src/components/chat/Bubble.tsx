@@ -84,7 +84,11 @@ export function MessageBubble({ message, isOwn, now }: { message: Message; isOwn
     const { body, imageUrl, sentAt, readAt } = message;
     const tick = readAt ? 'read' : 'delivered';
     return (
-        <Bubble body={body || (imageUrl ? null : t('chat.erased'))} moment={formatMoment(sentAt, now)} tick={isOwn ? tick : undefined}>
+        <Bubble
+            body={body || (imageUrl ? null : t('chat.erased'))}
+            moment={formatMoment(sentAt, now)}
+            tick={isOwn ? tick : undefined}
+        >
             {imageUrl && <SentPhoto url={imageUrl} />}
         </Bubble>
     );
@@ -116,7 +120,13 @@ export function OutgoingBubble({ entry }: { entry: Outgoing }): ReactNode {
 
 const useStyles = themedStyles((palette) =>
     StyleSheet.create({
-        bubble: { maxWidth: '84%', paddingHorizontal: 12, paddingTop: space.sm, paddingBottom: space.xs, borderRadius: radius.control },
+        bubble: {
+            maxWidth: '84%',
+            paddingHorizontal: 12,
+            paddingTop: space.sm,
+            paddingBottom: space.xs,
+            borderRadius: radius.control
+        },
         own: { alignSelf: 'flex-end', borderBottomEndRadius: space.xs, backgroundColor: palette.brand },
         other: {
             alignSelf: 'flex-start',

@@ -32,8 +32,18 @@ export function Composer({ conversationId, onSend }: { conversationId: string; o
                 </Column>
                 {typed === '' ? (
                     <Row style={styles.pickers}>
-                        <IconButton {...picking} icon="images-outline" label={t('chat.sendFromGallery')} onPress={() => picker.run('gallery')} />
-                        <IconButton {...picking} icon="camera-outline" label={t('chat.sendFromCamera')} onPress={() => picker.run('camera')} />
+                        <IconButton
+                            {...picking}
+                            icon="images-outline"
+                            label={t('chat.sendFromGallery')}
+                            onPress={() => picker.run('gallery')}
+                        />
+                        <IconButton
+                            {...picking}
+                            icon="camera-outline"
+                            label={t('chat.sendFromCamera')}
+                            onPress={() => picker.run('camera')}
+                        />
                     </Row>
                 ) : (
                     <IconButton

@@ -20,7 +20,8 @@ import { PartThumbnail } from '../common/PartThumbnail';
 function useLastLine({ id, lastMessage }: Conversation): string {
     const { t, language } = useLanguage();
     const unsent = useOutboxStore(({ queue }) => queue.filter((entry) => entry.conversationId === id).at(-1));
-    if (unsent) return `${t(unsent.refusal ? 'chat.ticks.failed' : 'chat.ticks.pending')}: ${unsent.body ?? t('chat.photo')}`;
+    if (unsent)
+        return `${t(unsent.refusal ? 'chat.ticks.failed' : 'chat.ticks.pending')}: ${unsent.body ?? t('chat.photo')}`;
     if (!lastMessage) return t('chat.noMessages');
     if (lastMessage.event) return describeOfferEvent(lastMessage.event, language);
     return lastMessage.body || t(lastMessage.imageUrl ? 'chat.photo' : 'chat.erased');
@@ -36,7 +37,11 @@ export function ConversationCard({ conversation, now }: { conversation: Conversa
     const { id, part, merchantId, unreadMerchant, unreadCustomer, lastMessageAt } = conversation;
     const unread = useSessionStore((session) => session.userId) === merchantId ? unreadMerchant : unreadCustomer;
     return (
-        <Card testID="chat-card" onPress={() => navigation.navigate('Thread', { conversationId: id })} style={styles.card}>
+        <Card
+            testID="chat-card"
+            onPress={() => navigation.navigate('Thread', { conversationId: id })}
+            style={styles.card}
+        >
             <PartThumbnail url={null} brandId={part.brandId} size={48} />
             <Column grow>
                 <Row>
@@ -51,11 +56,25 @@ export function ConversationCard({ conversation, now }: { conversation: Conversa
                     {t('chat.about', { name: otherName(conversation), car: carName(part) })}
                 </AppText>
                 <Row>
-                    <AppText size="small" bold={unread > 0} color={unread > 0 ? 'text' : 'textSecondary'} numberOfLines={1} style={styles.line}>
+                    <AppText
+                        size="small"
+                        bold={unread > 0}
+                        color={unread > 0 ? 'text' : 'textSecondary'}
+                        numberOfLines={1}
+                        style={styles.line}
+                    >
                         {lastLine}
                     </AppText>
                     {unread > 0 && (
-                        <AppText role="img" aria-label={t('chat.unread', { unread })} size="caption" bold centered color="onBrand" style={styles.badge}>
+                        <AppText
+                            role="img"
+                            aria-label={t('chat.unread', { unread })}
+                            size="caption"
+                            bold
+                            centered
+                            color="onBrand"
+                            style={styles.badge}
+                        >
                             {unread > 99 ? '99+' : unread}
                         </AppText>
                     )}
@@ -69,6 +88,13 @@ const useStyles = themedStyles((palette) =>
     StyleSheet.create({
         card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
         line: { flex: 1 },
-        badge: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 2, borderRadius: radius.chip, overflow: 'hidden', backgroundColor: palette.brand }
+        badge: {
+            minWidth: 22,
+            paddingHorizontal: 6,
+            paddingVertical: 2,
+            borderRadius: radius.chip,
+            overflow: 'hidden',
+            backgroundColor: palette.brand
+        }
     })
 );

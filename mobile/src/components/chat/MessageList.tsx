@@ -17,7 +17,13 @@ import { OfferEventCard } from './OfferEventCard';
 const keyOf = (entry: ThreadEntry, userId: string | null): string =>
     'seq' in entry ? (entry.senderId === userId && entry.clientId) || entry.id : entry.clientId;
 
-export function MessageList({ conversationId, ref }: { conversationId: string; ref: Ref<FlatList<ThreadEntry>> }): ReactNode {
+export function MessageList({
+    conversationId,
+    ref
+}: {
+    conversationId: string;
+    ref: Ref<FlatList<ThreadEntry>>;
+}): ReactNode {
     const { t } = useLanguage();
     const now = useNow();
     const isOnline = useOnline();
@@ -26,7 +32,15 @@ export function MessageList({ conversationId, ref }: { conversationId: string; r
     if (entries.length === 0) {
         return (
             <View style={styles.blank}>
-                {query.data ? <EmptyState icon="chatbubbles-outline" title={t('chat.noMessages')} hint={t('chat.noMessagesHint')} /> : <Awaiting query={query} />}
+                {query.data ? (
+                    <EmptyState
+                        icon="chatbubbles-outline"
+                        title={t('chat.noMessages')}
+                        hint={t('chat.noMessagesHint')}
+                    />
+                ) : (
+                    <Awaiting query={query} />
+                )}
             </View>
         );
     }
@@ -50,7 +64,18 @@ export function MessageList({ conversationId, ref }: { conversationId: string; r
             initialNumToRender={16}
             windowSize={7}
             onEndReached={readOlder}
-            ListFooterComponent={older && <Button compact variant="plain" label={t('chat.older')} busy={older.isBusy} disabled={!isOnline} onPress={readOlder} />}
+            ListFooterComponent={
+                older && (
+                    <Button
+                        compact
+                        variant="plain"
+                        label={t('chat.older')}
+                        busy={older.isBusy}
+                        disabled={!isOnline}
+                        onPress={readOlder}
+                    />
+                )
+            }
             maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 120 }}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -7,7 +7,11 @@ import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
 import { StatusPill } from '../offer/OfferPills';
 
-export function PinnedPart({ part, offer, children }: Pick<Conversation, 'part' | 'offer'> & { children?: ReactNode }): ReactNode {
+export function PinnedPart({
+    part,
+    offer,
+    children
+}: Pick<Conversation, 'part' | 'offer'> & { children?: ReactNode }): ReactNode {
     const { language } = useLanguage();
     const carName = useCarName();
     return (

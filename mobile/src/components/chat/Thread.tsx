@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type FlatList } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from '../common/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { errorCatalogue } from '@contract/errors';
 import { space } from '@contract/theme';
@@ -28,7 +28,11 @@ export function Thread({ conversationId, pinned, pinnedWhileTyping = pinned }: T
     const list = useRef<FlatList<ThreadEntry>>(null);
     return (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.thread}>
-            <ScrollView style={styles.pinned} contentContainerStyle={styles.pinnedContent} keyboardShouldPersistTaps="handled">
+            <ScrollView
+                style={styles.pinned}
+                contentContainerStyle={styles.pinnedContent}
+                keyboardShouldPersistTaps="handled"
+            >
                 {isTyping ? pinnedWhileTyping : pinned}
             </ScrollView>
             <MessageList ref={list} conversationId={conversationId} />
@@ -36,7 +40,10 @@ export function Thread({ conversationId, pinned, pinnedWhileTyping = pinned }: T
                 {isSuspended ? (
                     <Notice tone="warning" icon="ban-outline" text={errorCatalogue.merchant_suspended[language]} />
                 ) : (
-                    <Composer conversationId={conversationId} onSend={() => list.current?.scrollToOffset({ offset: 0 })} />
+                    <Composer
+                        conversationId={conversationId}
+                        onSend={() => list.current?.scrollToOffset({ offset: 0 })}
+                    />
                 )}
             </View>
         </KeyboardAvoidingView>

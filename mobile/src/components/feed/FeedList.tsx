@@ -32,7 +32,15 @@ function LastVisitLine(): ReactNode {
     );
 }
 
-export function FeedList({ feed, filters, empty }: { feed: Feed; filters: FeedFilters; empty: ReactElement }): ReactNode {
+export function FeedList({
+    feed,
+    filters,
+    empty
+}: {
+    feed: Feed;
+    filters: FeedFilters;
+    empty: ReactElement;
+}): ReactNode {
     const { t } = useLanguage();
     const styles = useStyles();
     const now = useNow();

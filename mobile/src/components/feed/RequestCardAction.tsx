@@ -50,7 +50,9 @@ export function RequestCardAction({ card, now, isSkipped, guard }: ActionProps):
     }
     if (isSkipped) {
         const label = t('feed.restore');
-        return <Button compact variant="secondary" icon="arrow-undo-outline" label={label} onPress={() => restore(card)} />;
+        return (
+            <Button compact variant="secondary" icon="arrow-undo-outline" label={label} onPress={() => restore(card)} />
+        );
     }
     if (myOffer) {
         return (

@@ -27,7 +27,12 @@ function VinCard({ vin }: { vin: string }): ReactNode {
                         <AppText selectable style={styles.vin}>{`\u2066${vin}\u2069`}</AppText>
                     </Field>
                 </Column>
-                <IconButton icon="copy-outline" color="brandText" label={t('feed.copyVin')} onPress={() => void copy()} />
+                <IconButton
+                    icon="copy-outline"
+                    color="brandText"
+                    label={t('feed.copyVin')}
+                    onPress={() => void copy()}
+                />
             </Row>
         </Card>
     );

@@ -32,7 +32,12 @@ export function HalfCard({ half, isInUse, disabled, onEdit, onRemove }: HalfCard
                         {!isInUse && <Pill tone="warning" text={t('feed.notMyBrand')} />}
                     </Row>
                 </Column>
-                <IconButton icon="create-outline" label={t('feed.editHalf', { car })} disabled={disabled} onPress={onEdit} />
+                <IconButton
+                    icon="create-outline"
+                    label={t('feed.editHalf', { car })}
+                    disabled={disabled}
+                    onPress={onEdit}
+                />
                 <IconButton
                     icon="trash-outline"
                     color="danger"

@@ -73,7 +73,12 @@ export function HalfForm({ brandIds, half, onSave, onCancel }: HalfFormProps): R
             {form.failure && <Notice tone="danger" text={form.failure} />}
             <Row>
                 <Button variant="quiet" label={t('common.cancel')} onPress={onCancel} />
-                <Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={save} style={styles.save} />
+                <Button
+                    label={t('common.save')}
+                    busy={form.formState.isSubmitting}
+                    onPress={save}
+                    style={styles.save}
+                />
             </Row>
             {isChoosingBrand && (
                 <ChoiceSheet

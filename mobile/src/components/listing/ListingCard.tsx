@@ -26,7 +26,11 @@ export function ListingCard({ listing }: { listing: MarkedListing }): ReactNode 
             style={listing.isMine && styles.mine}
         >
             <Row style={styles.top}>
-                <PartThumbnail size={72} url={listing.photoUrl && thumbnailOf(listing.photoUrl)} brandId={listing.brandId} />
+                <PartThumbnail
+                    size={72}
+                    url={listing.photoUrl && thumbnailOf(listing.photoUrl)}
+                    brandId={listing.brandId}
+                />
                 <Column grow>
                     <AppText bold numberOfLines={2}>
                         {listing.partName}

@@ -8,7 +8,11 @@ import type { ListingFilters } from '../../hooks/useListings';
 import { Chip, ChipRow } from '../common/Chip';
 import { ChoiceChip } from '../feed/ChoiceChip';
 
-const conditionChoices = conditions.map((id) => ({ id, name_en: conditionLabels[id].en, name_ar: conditionLabels[id].ar }));
+const conditionChoices = conditions.map((id) => ({
+    id,
+    name_en: conditionLabels[id].en,
+    name_ar: conditionLabels[id].ar
+}));
 
 interface ListingChipsProps {
     filters: ListingFilters;
@@ -25,7 +29,12 @@ export function ListingChips({ filters, onChange }: ListingChipsProps): ReactNod
                 chosenId={filters.brandId}
                 onChange={(brandId) => onChange({ brandId })}
             />
-            <ChoiceChip label={t('common.city')} choices={cities} chosenId={filters.city} onChange={(city) => onChange({ city })} />
+            <ChoiceChip
+                label={t('common.city')}
+                choices={cities}
+                chosenId={filters.city}
+                onChange={(city) => onChange({ city })}
+            />
             <ChoiceChip
                 label={t('listings.condition')}
                 choices={conditionChoices}

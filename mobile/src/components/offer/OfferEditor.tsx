@@ -42,7 +42,11 @@ export function OfferEditor({ requestId, part, offer, obstacle }: OfferEditorPro
     const { form, photos } = draft;
     const footer = (
         <>
-            {hindrance ? <Notice tone="warning" text={hindrance} /> : form.failure && <Notice tone="danger" text={form.failure} />}
+            {hindrance ? (
+                <Notice tone="warning" text={hindrance} />
+            ) : (
+                form.failure && <Notice tone="danger" text={form.failure} />
+            )}
             <Button
                 icon="send"
                 label={t(offer?.status === 'sent' ? 'offers.saveChanges' : 'offers.send')}
@@ -57,14 +61,26 @@ export function OfferEditor({ requestId, part, offer, obstacle }: OfferEditorPro
             <PartLine part={part} />
             {draft.isRestored && (
                 <Notice icon="create-outline" text={t('offers.restored')}>
-                    <Button compact variant="plain" label={t('offers.discard')} onPress={() => void draft.discard()} style={{ margin: -12, marginStart: 0 }} />
+                    <Button
+                        compact
+                        variant="plain"
+                        label={t('offers.discard')}
+                        onPress={() => void draft.discard()}
+                        style={{ margin: -12, marginStart: 0 }}
+                    />
                 </Notice>
             )}
             <PriceField form={form} />
             {guide && <PriceGuideCard guide={guide} />}
             <ConditionField form={form} />
             <WarrantyField form={form} />
-            <FormText form={form} name="note" label={t('offers.note')} placeholder={t('offers.noteExample')} multiline />
+            <FormText
+                form={form}
+                name="note"
+                label={t('offers.note')}
+                placeholder={t('offers.noteExample')}
+                multiline
+            />
             <PhotosField photos={photos} />
         </ScrollBody>
     );

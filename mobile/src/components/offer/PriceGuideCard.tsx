@@ -43,7 +43,10 @@ export function PriceGuideCard({ guide: { myLast, market } }: { guide: PriceGuid
                 <Row>
                     <Icon name="time-outline" size={16} color="brandText" />
                     <AppText size="small" color="textSecondary" style={styles.sentence}>
-                        {t('offers.guide.myLast', { price: formatPrice(myLast.price, language), age: formatAge(myLast.at, now) })}
+                        {t('offers.guide.myLast', {
+                            price: formatPrice(myLast.price, language),
+                            age: formatAge(myLast.at, now)
+                        })}
                     </AppText>
                 </Row>
             )}

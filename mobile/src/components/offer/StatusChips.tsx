@@ -18,7 +18,13 @@ export function StatusChips({ counts, chosen, onChoose }: StatusChipsProps): Rea
     const total = offerStatuses.reduce((sum, status) => sum + counts[status], 0);
     if (total === 0) return null;
     const chip = (status: OfferStatus | undefined, name: string, count: number): ReactNode => (
-        <Chip key={name} role="radio" label={`${name} ${groupDigits(count)}`} selected={status === chosen} onPress={() => onChoose(status)} />
+        <Chip
+            key={name}
+            role="radio"
+            label={`${name} ${groupDigits(count)}`}
+            selected={status === chosen}
+            onPress={() => onChoose(status)}
+        />
     );
     return (
         <ChipRow role="radiogroup" aria-label={t('offers.byStatus')} style={{ paddingHorizontal: space.md }}>

@@ -79,8 +79,18 @@ export function PhotosField({ photos }: { photos: DraftPhotos }): ReactNode {
             )}
             {list.length < limits.photosPerRecord && (
                 <Row>
-                    <Button {...adding} icon="camera-outline" label={t('offers.photos.camera')} onPress={() => picker.run('camera')} />
-                    <Button {...adding} icon="images-outline" label={t('offers.photos.gallery')} onPress={() => picker.run('gallery')} />
+                    <Button
+                        {...adding}
+                        icon="camera-outline"
+                        label={t('offers.photos.camera')}
+                        onPress={() => picker.run('camera')}
+                    />
+                    <Button
+                        {...adding}
+                        icon="images-outline"
+                        label={t('offers.photos.gallery')}
+                        onPress={() => picker.run('gallery')}
+                    />
                 </Row>
             )}
         </Field>

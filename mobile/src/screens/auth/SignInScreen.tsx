@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '../../components/common/keyboard';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { productName, space } from '@contract/theme';
 import logo from '../../../assets/logo.png';

@@ -32,7 +32,10 @@ export function MyOffersScreen(): ReactNode {
         </EmptyState>
     ) : (
         <EmptyState icon="pricetags-outline" title={t('offers.none')} hint={t('offers.noneHint')}>
-            <Button label={t('offers.seeRequests')} onPress={() => navigation.navigate('Tabs', { screen: 'Requests' })} />
+            <Button
+                label={t('offers.seeRequests')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'Requests' })}
+            />
         </EmptyState>
     );
     return (

@@ -1,0 +1,11 @@
+// A browser makes room for its keyboard itself, and the phone's library would add a quarter to the download.
+export {
+    ScrollView as KeyboardAwareScrollView,
+    View as KeyboardAvoidingView,
+    View as KeyboardStickyView
+} from 'react-native';
+export { Fragment as KeyboardProvider } from 'react';
+
+export function useKeyboardState<Value>(select: (keyboard: { isVisible: boolean }) => Value): Value {
+    return select({ isVisible: false });
+}
