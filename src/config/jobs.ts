@@ -48,6 +48,20 @@ async function runBatch<Data>(
     return jobs.length === batchSize;
 }
 
+/** pg-boss makes its tables on first start, and its own lock does not stop two servers from colliding over that. */
+async function oneServerAtATime(pool: Database['pool'], work: () => Promise<unknown>): Promise<void> {
+    // The embedded database has one server, and no second connection to hold a lock with.
+    if (pool.options.max === 1) return void (await work());
+    const holder = await pool.connect();
+    try {
+        await holder.query(`select pg_advisory_lock(hashtext('job queue set-up'))`);
+        await work();
+    } finally {
+        // Closing the connection frees its lock.
+        holder.release(true);
+    }
+}
+
 export async function startJobs({ pool }: Database, log: Log): Promise<Jobs> {
     const boss = new PgBoss({
         db: { executeSql: (text, values) => pool.query(text, values) },
@@ -56,7 +70,7 @@ export async function startJobs({ pool }: Database, log: Log): Promise<Jobs> {
         maintenanceIntervalSeconds: 5
     });
     boss.on('error', (err) => log.warn({ err }, 'job queue error'));
-    await boss.start();
+    await oneServerAtATime(pool, () => boss.start());
     const workers = createChores(log);
     let stopping = false;
     return {

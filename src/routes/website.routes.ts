@@ -26,6 +26,8 @@ function serveStatic({ assets }: Site): RequestHandler {
 }
 
 function isForPerson(request: Request, { code }: Refusal): boolean {
+    // Plain HTTP gets no page at all.
+    if (code === 'tls_required') return false;
     return SITE_PATH.test(request.path) || (code === 'not_found' && request.accepts('json', 'html') === 'html');
 }
 

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { PartSummary } from '@contract/records/common';
 import type { RequestDetail } from '@contract/records/request';
 import { callApi } from '../services/api';
 import { findCard, noteRequestGone, noteRequestRead, requestKey } from '../services/feed-cache';
@@ -30,10 +29,4 @@ export function useRequest(requestId: string, enabled = true): UseQueryResult<Re
 /** The request's card as the feed had it when the screen opened. */
 export function useKnownCard(requestId: string): FeedCard | undefined {
     return useMemo(() => findCard(requestId), [requestId]);
-}
-
-/** From whichever of detail and feed is cached, with no call. */
-export function useKnownPart(requestId: string): PartSummary | undefined {
-    const card = useKnownCard(requestId);
-    return useRequest(requestId, false).data ?? card;
 }

@@ -31,7 +31,6 @@ function tab(label: string, icon: IconName, count = 0): BottomTabNavigationOptio
                 centered
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.1}
-                style={{ lineHeight: 22 }}
             >
                 {label}
             </AppText>

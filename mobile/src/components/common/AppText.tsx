@@ -16,6 +16,8 @@ export interface AppTextProps extends TextProps {
 
 // Arabic's dots and descenders need more room than Latin letters.
 const LINE_HEIGHT = 1.5;
+// Shortened text is clipped to its box, which would take the dots from under a final ي.
+const ROOM_FOR_DOTS = { paddingBottom: 3, marginBottom: -3 };
 
 /** The only text component: it picks the font for the script and aligns to the reading direction. */
 export function AppText({
@@ -34,5 +36,5 @@ export function AppText({
         lineHeight: Math.round(typeSize[size] * LINE_HEIGHT),
         textAlign: centered ? 'center' : startAlignment[directionOf(language)]
     } as const;
-    return <Text {...props} style={[look, style]} />;
+    return <Text {...props} style={[look, props.numberOfLines !== undefined && ROOM_FOR_DOTS, style]} />;
 }
