@@ -23,6 +23,7 @@ create unique index offers_one_accepted on offers (request_id) where status in (
 create index offers_request on offers (request_id, merchant_id, created_at desc, id desc);
 create index offers_merchant on offers (merchant_id, created_at desc, id desc);
 create index offers_merchant_status on offers (merchant_id, status, created_at desc, id desc, request_expires_at);
+create index offers_merchant_sent on offers (merchant_id, request_expires_at) where status = 'sent';
 
 -- Every clientId that priced a request, so that a late retry cannot undo a later edit.
 create table offer_submissions (
