@@ -7,6 +7,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { usePalette } from '../../hooks/useTheme';
 import { describeError } from '../../utils/api-error';
 import { Button } from './Button';
+import { listKeyboardMode } from './keyboard';
 import { Awaiting, SkeletonCards } from './Loaded';
 import { Notice } from './Pill';
 
@@ -63,7 +64,7 @@ export function PagedList<Item extends { id: string }>({
                 onEndReached={loadMore}
                 onEndReachedThreshold={1.5}
                 keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
+                keyboardDismissMode={listKeyboardMode}
                 contentContainerStyle={styles.content}
                 refreshControl={
                     <RefreshControl

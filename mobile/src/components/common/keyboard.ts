@@ -6,3 +6,5 @@ export {
     KeyboardStickyView,
     useKeyboardState
 } from 'react-native-keyboard-controller';
+
+export const listKeyboardMode = 'on-drag';

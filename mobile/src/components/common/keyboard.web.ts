@@ -9,3 +9,6 @@ export { Fragment as KeyboardProvider } from 'react';
 export function useKeyboardState<Value>(select: (keyboard: { isVisible: boolean }) => Value): Value {
     return select({ isVisible: false });
 }
+
+// react-native-web takes any scroll for a drag, even a covered list's, and would blur the field being typed in.
+export const listKeyboardMode = 'none';
