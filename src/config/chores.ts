@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Log } from './log';
 
@@ -9,6 +10,8 @@ export interface Chores {
 
 export function createChores(log: Log): Chores {
     const stopping = new AbortController();
+    // Each resting chore listens for the stop, and there are more than Node's ten before it warns of a leak.
+    setMaxListeners(0, stopping.signal);
     const loops: Promise<void>[] = [];
     const loop = async (name: string, pauseMs: number, chore: () => Promise<unknown>): Promise<void> => {
         while (!stopping.signal.aborted) {
