@@ -1,5 +1,5 @@
 import { succeeded } from '../support/client';
-import { accept, change, decline, recordQueuedPushes, say, threadOf } from '../support/deal';
+import { accept, change, decline, everyItem, recordQueuedPushes, say, threadOf } from '../support/deal';
 import { newMerchant, postOffer, postRequest, signIn } from '../support/market';
 import { describeWith } from '../support/needs';
 import { startServer } from '../support/server';
@@ -163,6 +163,14 @@ describeWith('initdb')('offers under concurrent calls', () => {
             const open = () => succeeded(merchant.post('/conversations', { requestId: request.id }));
             const [offer, ...threads] = await race(round, [() => postOffer(merchant, request), open, open]);
             expect(threads.map(({ id }) => id)).toEqual([offer.conversationId, offer.conversationId]);
+        }
+    });
+
+    test("after all these races, each merchant's counts are those of his offers", async () => {
+        for (const each of merchants) {
+            const statuses = (await everyItem(each, '/offers/mine')).map(({ status }) => status);
+            const counts = Object.entries(await succeeded(each.get('/offers/mine/counts')));
+            expect(counts.flatMap(([status, count]) => Array(count).fill(status)).sort()).toEqual(statuses.sort());
         }
     });
 });

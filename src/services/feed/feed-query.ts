@@ -1,4 +1,5 @@
 import { pageSql } from '../paging';
+import { filterPrefix } from '../search/search.service';
 import { feedItemSql, FROM_MY_OFFER, IS_PRICED, IS_SKIPPED, MATCHES_HALF } from './feed-sql';
 
 /** What decides the text of a feed query. Everything else is a value. */
@@ -55,7 +56,7 @@ function byHalf(rows: number, filters: string): string {
 /** A common word fills the page from the two latest days. Only if it does not are the older matches read, as they are few. */
 function bySearch(rows: number, filters: string): string {
     const ofHisBrands = `(
-        select string_agg(format('%L', '=brand:' || brand), '|')::tsquery from unnest(${BRANDS}) brand)`;
+        select string_agg(format('%L', '${filterPrefix('brand')}' || brand), '|')::tsquery from unnest(${BRANDS}) brand)`;
     const latestDay = `
         select day_number(max((select max(r.expires_at) from part_requests r
             where r.brand_id = brand and request_is_open(r) and r.expires_at <= ${BEFORE_TIME}))) as day
@@ -95,9 +96,10 @@ function choosePage({ skipped, searching, halves, unpriced, rows }: FeedShape): 
 
 /** Takes FeedValues. Only the rows of the page are read in full. */
 export function feedSql(shape: FeedShape): string {
+    const matchesHalf = shape.halves ? 'true' : `${HAS_HALVES} and ${MATCHES_HALF}`;
     const rows = `
         select page.id, page.time,
-            (select ${feedItemSql(`${HAS_HALVES} and ${MATCHES_HALF}`, MY_OFFER)} from part_requests r where r.id = page.id) as item
+            (select ${feedItemSql(matchesHalf, MY_OFFER)} from part_requests r where r.id = page.id) as item
         from merchants m, lateral (${choosePage(shape)}) page
         where m.user_id = $1`;
     return pageSql(rows, '$5');

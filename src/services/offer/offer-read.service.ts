@@ -55,16 +55,19 @@ export async function listMyOffers(
     return pageText(await select(db, caller.userId, time, id, limit));
 }
 
-// Counted, not kept in a row for each merchant: all his offers would queue behind that row's lock.
-const countsSql = offerStatuses.map(
-    (status) => `'${status}', (select count(*) from offers where merchant_id = $1 and ${hasStatus(status)})`
-);
-const selectCounts = statement<[merchantId: string], { counts: OfferCounts }>(
-    `select json_build_object(${countsSql.join(', ')}) as counts`
-);
+// No tally can follow the clock, so the unexpired offers are counted. They are those of the last 14 days at most.
+const selectCounts = statement<[merchantId: string], { stored: Partial<OfferCounts> | null; unexpired: number }>(`
+    select (
+        select json_object_agg(status, count)
+        from (select status, sum(count) as count from offer_tallies where merchant_id = $1 group by status) tallied
+    ) as stored, (select count(*)::integer from offers where merchant_id = $1 and ${hasStatus('sent')}) as unexpired`);
+
+const NO_OFFERS = Object.fromEntries(offerStatuses.map((status) => [status, 0])) as OfferCounts;
 
 export async function countMyOffers({ db }: Reader, caller: Caller): Promise<OfferCounts> {
-    return found((await selectCounts(db, caller.userId))[0]).counts;
+    const { stored, unexpired } = found((await selectCounts(db, caller.userId))[0]);
+    const counts = { ...NO_OFFERS, ...stored };
+    return { ...counts, sent: unexpired, expired: counts.sent - unexpired };
 }
 
 const selectOffer = statement<[offerId: string, merchantId: string], { item: string }>(`

@@ -37,9 +37,14 @@ function samePartLexeme(brandId: string, model: Description, { terms }: Descript
         .slice(0, 10)}`;
 }
 
+type Filter = 'brand' | 'city' | 'condition' | 'availability';
+
+/** What the index word for any value of a filter starts with. */
+export const filterPrefix = (name: Filter): string => `=${name}:`;
+
 /** A filter, as a word of the index. listing_for() in the database adds all but the brand's. */
-export function filterQuery(name: 'brand' | 'city' | 'condition' | 'availability', value: string): string {
-    return quoted(`=${name}:${value}`);
+export function filterQuery(name: Filter, value: string): string {
+    return quoted(filterPrefix(name) + value);
 }
 
 /** Everything that a request, and the listings made from it, can be found by. Cast with `::tsvector`. */
