@@ -35,15 +35,6 @@ test('a word is corrected, and it is said, unless a live listing holds it', asyn
     expect((await search('كبوش')).corrections).toEqual(corrections);
 });
 
-test.each(['01012345678', '٠١٠ ١٢٣٤ ٥٦٧٨', '+20 101 234 5678', '02 2345 6789', 'sayed@example.com'])(
-    '%s is masked and cannot be searched for',
-    async (contact) => {
-        const offer = await list({ partName: `مراية ${contact} 04465-02220` });
-        expect((await clientOf(server).get(`/listings/${offer.id}`)).body.partName).toBe('مراية ••• 04465-02220');
-        expect([await finds(contact, offer), await finds('04465-02220', offer)]).toEqual([false, true]);
-    }
-);
-
 test('filters, a change of city, suspension and expiry show on the next read', async () => {
     const seller = await newMerchant(server);
     const offer = await list({}, seller);

@@ -2,14 +2,15 @@ import { createHash } from 'node:crypto';
 import type { PartSummary } from '@contract/records/common';
 import type { Queries } from '../../config/database';
 import { statement } from '../../config/statement';
+import { CONTACT_PATTERN } from './contacts';
 import { modelKeyOf, searchVectorOf, sectionOfPart } from './search.service';
 import * as vocabulary from './vocabulary';
 
-/** Raise it with any change to how text is folded or read. A change of the vocabulary is noticed by itself. */
+/** Raise it with any change to how text is folded or read. A new vocabulary or contact pattern is noticed by itself. */
 const RULES_VERSION = 1;
 const BATCH = 500;
 const edition = createHash('sha256')
-    .update(JSON.stringify([RULES_VERSION, vocabulary]))
+    .update(JSON.stringify([RULES_VERSION, vocabulary, CONTACT_PATTERN]))
     .digest('hex');
 
 const selectCurrent = statement<[string], object>('select from search_index where edition = $1');
@@ -30,10 +31,6 @@ const updateHalves = statement<[string[], string[]], never>(`
     update merchant_halves h set model_key = fresh.key from unnest($1::text[], $2::text[]) fresh (model, key)
     where h.model = fresh.model and h.model_key <> fresh.key`);
 
-export async function markIndexCurrent(db: Queries): Promise<void> {
-    await saveEdition(db, edition);
-}
-
 /** Re-reads stored text a batch a call, until the index is of this edition. Only rows that differ are written. */
 export async function createReindexer(db: Queries): Promise<(() => Promise<void>) | null> {
     if ((await selectCurrent(db, edition)).length > 0) return null;
@@ -53,7 +50,7 @@ export async function createReindexer(db: Queries): Promise<(() => Promise<void>
         if (requests.length === BATCH) return;
         const models = (await selectHalfModels(db)).map(({ model }) => model);
         await updateHalves(db, models, models.map(modelKeyOf));
-        await markIndexCurrent(db);
+        await saveEdition(db, edition);
         isDone = true;
     };
 }
