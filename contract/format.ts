@@ -23,8 +23,13 @@ export const availabilityLabels: Record<Availability, Bilingual> = {
     sold: { en: 'Sold', ar: 'اتباعت' }
 };
 
+/** Arabic counts 3 to 10 of a thing with its plural, and more with its singular, in every hundred. */
+export function takesArabicPlural(count: number): boolean {
+    return count % 100 >= 3 && count % 100 <= 10;
+}
+
 export function formatWarranty(days: number, language: Language): string {
     if (language === 'en') return days === 0 ? 'No warranty' : `${days}-day warranty`;
     const fewest = ['من غير ضمان', 'ضمان يوم', 'ضمان يومين'][days];
-    return fewest ?? `ضمان ${days} ${days % 100 >= 3 && days % 100 <= 10 ? 'أيام' : 'يوم'}`;
+    return fewest ?? `ضمان ${days} ${takesArabicPlural(days) ? 'أيام' : 'يوم'}`;
 }

@@ -1,4 +1,4 @@
-import { conditionLabels, formatPrice } from '@contract/format';
+import { conditionLabels, formatPrice, takesArabicPlural } from '@contract/format';
 import type { Bilingual, Language } from '@contract/language';
 import type { PushContent } from '@contract/socket';
 import type { PushJob } from './push-queue';
@@ -19,7 +19,7 @@ const words = {
 function countNewRequests(count: number, language: Language): string {
     if (language === 'en') return count === 1 ? 'New request' : `${count} new requests`;
     if (count <= 2) return count === 1 ? 'طلب جديد' : 'طلبين جداد';
-    return `${count} ${count % 100 >= 3 && count % 100 <= 10 ? 'طلبات جديدة' : 'طلب جديد'}`;
+    return `${count} ${takesArabicPlural(count) ? 'طلبات جديدة' : 'طلب جديد'}`;
 }
 
 const joined = (...parts: string[]): string => parts.filter(Boolean).join(' · ');

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { formatPrice } from '@contract/format';
 import type { Conversation } from '@contract/records/chat';
-import { useCarName } from '../../hooks/useBrands';
 import { useLanguage } from '../../hooks/useLanguage';
 import { AppText } from '../common/AppText';
 import { Column, Row } from '../common/Layout';
+import { PartTitle } from '../common/PartTitle';
 import { StatusPill } from '../offer/OfferPills';
 
 export function PinnedPart({
@@ -13,16 +13,10 @@ export function PinnedPart({
     children
 }: Pick<Conversation, 'part' | 'offer'> & { children?: ReactNode }): ReactNode {
     const { language } = useLanguage();
-    const carName = useCarName();
     return (
         <Row testID="pinned-part">
             <Column grow>
-                <AppText bold numberOfLines={1}>
-                    {part.partName}
-                </AppText>
-                <AppText size="small" color="textSecondary" numberOfLines={1}>
-                    {carName(part)}
-                </AppText>
+                <PartTitle part={part} lines={1} />
             </Column>
             {offer && (
                 <Column style={{ alignItems: 'flex-end' }}>

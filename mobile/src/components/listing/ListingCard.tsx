@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { cityLabel } from '@contract/cities';
 import { formatPrice } from '@contract/format';
 import { thumbnailOf } from '@contract/media';
-import { useCarName } from '../../hooks/useBrands';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { MarkedListing } from '../../hooks/useListings';
 import { themedStyles } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Column, Row } from '../common/Layout';
+import { PartTitle } from '../common/PartTitle';
 import { PartThumbnail } from '../common/PartThumbnail';
 import { ListingPills } from './ListingPills';
 
@@ -18,7 +18,6 @@ export function ListingCard({ listing }: { listing: MarkedListing }): ReactNode 
     const { language } = useLanguage();
     const styles = useStyles();
     const navigation = useNavigation();
-    const carName = useCarName();
     return (
         <Card
             testID="listing-card"
@@ -32,12 +31,7 @@ export function ListingCard({ listing }: { listing: MarkedListing }): ReactNode 
                     brandId={listing.brandId}
                 />
                 <Column grow>
-                    <AppText bold numberOfLines={2}>
-                        {listing.partName}
-                    </AppText>
-                    <AppText size="small" color="textSecondary" numberOfLines={2}>
-                        {carName(listing)}
-                    </AppText>
+                    <PartTitle part={listing} lines={2} />
                     <Row wrap style={styles.priceLine}>
                         <AppText size="lead" bold color="brandText">
                             {formatPrice(listing.price, language)}
