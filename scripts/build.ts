@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import { packedFormsOf } from '../src/pages/assets/packing';
 
 const APP_SOURCES = [
     'package-lock.json',
@@ -59,6 +60,9 @@ function buildAppIfStale(): void {
         stdio: ['ignore', 'ignore', 'inherit'],
         env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' }
     });
+    for (const file of filesUnder('dist/app'))
+        for (const { extension, bytes } of packedFormsOf(file, readFileSync(file)))
+            writeFileSync(file + extension, bytes);
     writeFileSync(APP_STAMP, sources);
 }
 

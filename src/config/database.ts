@@ -18,13 +18,20 @@ export interface Database {
 
 /** Kysely never names a statement, and naming one cuts PostgreSQL's time to about a third. */
 function namingStatements(pool: pg.Pool): PostgresPool {
+    // Kysely keeps its state for a connection under the client object, so each connection has just one.
+    const namingClients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+    const namingClientFor = (client: pg.PoolClient): PostgresPoolClient => {
+        const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+            client.query({ text, values, name: nameOfStatement(text) });
+        return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+    };
     return {
         end: () => pool.end(),
         connect: async () => {
             const client = await pool.connect();
-            const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-                client.query({ text, values, name: nameOfStatement(text) });
-            return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+            const naming = namingClients.get(client) ?? namingClientFor(client);
+            namingClients.set(client, naming);
+            return naming;
         }
     };
 }

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createClient, type RedisClientType } from 'redis';
+import { createClient, type RedisClientType } from '@redis/client';
 import type { Log } from '../config/log';
 
 /** Redis holds nothing that must last, so its absence fails no call: each user of it has a way to do without. */

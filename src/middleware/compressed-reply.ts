@@ -1,14 +1,17 @@
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip, gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
 
 const SMALLEST_WORTH_IT = 1024;
+// Under this length, handing the work to another thread costs more than doing it.
+const SHORTEST_FOR_A_THREAD = 16_000;
+const QUICK = { level: 3 };
+const gzipAside = promisify(gzip);
 
-/**
- * For a reply of a few kilobytes that holds no secret, since its length could leak one.
- * At this size one call to zlib costs less than setting up the stream that `compression` uses.
- */
-export function endCompressed(request: Request, response: Response, text: string): void {
+/** For a reply that holds no secret, since its length could leak one. */
+export async function endCompressed(request: Request, response: Response, text: string): Promise<void> {
     response.vary('Accept-Encoding');
     if (text.length < SMALLEST_WORTH_IT || !request.acceptsEncodings('gzip')) return void response.end(text);
-    response.setHeader('Content-Encoding', 'gzip').end(gzipSync(text, { level: 3 }));
+    const bytes = text.length < SHORTEST_FOR_A_THREAD ? gzipSync(text, QUICK) : await gzipAside(text, QUICK);
+    response.setHeader('Content-Encoding', 'gzip').end(bytes);
 }

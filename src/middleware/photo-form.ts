@@ -7,6 +7,8 @@ import { Refusal } from '../services/refusal';
 /** A browser without JavaScript cannot shrink a photo, so the website's forms take it as the camera made it. */
 export const CAMERA_PHOTO_BYTES = 20 * 1024 * 1024;
 
+const TEXT_BOUNDS = { fieldSize: limits.jsonBytes, fields: 40, parts: 60, fieldNestingDepth: 0 };
+
 export interface PhotoField {
     name: string;
     count: number;
@@ -27,10 +29,20 @@ function refusalOf(error: unknown, { name, count }: PhotoField): Refusal {
  * holds the fields that came before the refused photo, so a form should put its file input last.
  */
 export async function readPhotoForm(request: Request, response: Response, field: PhotoField): Promise<Buffer[]> {
-    const bounds = { fileSize: field.bytes, fieldSize: limits.jsonBytes, fields: 40, parts: 60, fieldNestingDepth: 0 };
-    const read = promisify(multer({ limits: bounds }).array(field.name, field.count));
+    const read = promisify(
+        multer({ limits: { ...TEXT_BOUNDS, fileSize: field.bytes } }).array(field.name, field.count)
+    );
     await read(request, response).catch((error: unknown) => {
         throw refusalOf(error, field);
     });
     return Array.isArray(request.files) ? request.files.map(({ buffer }) => buffer) : [];
+}
+
+const readDroppingFiles = promisify(
+    multer({ limits: TEXT_BOUNDS, fileFilter: (_request, _file, keep) => keep(null, false) }).any()
+);
+
+/** For a form that was refused: leaves as much of its text as can be read in `request.body`, and keeps no photo. */
+export async function readTextAlone(request: Request, response: Response): Promise<void> {
+    if (request.body === undefined) await readDroppingFiles(request, response).catch(() => undefined);
 }

@@ -33,8 +33,15 @@ const ages = {
     en: new Intl.RelativeTimeFormat(LOCALES.en, { numeric: 'auto' })
 };
 
+// Intl is slow beside the rest of a card, and there are only a few hundred ages.
+const worded = new Map<string, string>();
+
 export function formatAge(time: string, language: Language): string {
     const elapsed = Date.now() - Date.parse(time);
     const [unit, length] = UNITS.find(([, length]) => elapsed >= length) ?? ['second', Infinity];
-    return ages[language].format(-Math.floor(elapsed / length), unit);
+    const count = Math.floor(elapsed / length);
+    const key = `${language} ${count} ${unit}`;
+    const words = worded.get(key) ?? ages[language].format(-count, unit);
+    worded.set(key, words);
+    return words;
 }

@@ -1,30 +1,30 @@
-import { h, type ComponentChildren } from 'preact';
+import { Fragment, h } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { languages } from '@contract/language';
 import { inLanguage } from './addresses';
 
-function xmlDocument(root: string, entries: ComponentChildren): string {
-    const tree = h(root, { xmlns: 'http://www.sitemaps.org/schemas/sitemap/0.9' }, entries);
-    return `<?xml version="1.0" encoding="UTF-8"?>\n${renderToString(tree)}`;
+// Of all that goes into these files, only the origin can come from a caller.
+const escaped = (origin: string): string => renderToString(h(Fragment, null, origin));
+
+function xmlDocument(root: string, entries: string[]): string {
+    const namespace = 'http://www.sitemaps.org/schemas/sitemap/0.9';
+    return `<?xml version="1.0" encoding="UTF-8"?>\n<${root} xmlns="${namespace}">${entries.join('')}</${root}>`;
 }
 
 export function renderSitemap(origin: string, pages: { path: string; updatedAt?: string }[]): string {
-    const entries = pages.flatMap(({ path, updatedAt }) =>
-        languages.map((language) =>
-            h(
-                'url',
-                null,
-                h('loc', null, origin + inLanguage(path, language)),
-                updatedAt && h('lastmod', null, updatedAt)
-            )
-        )
-    );
+    const site = escaped(origin);
+    const entries = pages.flatMap(({ path, updatedAt }) => {
+        const changed = updatedAt ? `<lastmod>${updatedAt}</lastmod>` : '';
+        return languages.map((language) => `<url><loc>${site}${inLanguage(path, language)}</loc>${changed}</url>`);
+    });
     return xmlDocument('urlset', entries);
 }
 
 export function renderSitemapIndex(origin: string, files: number): string {
-    const entries = Array.from({ length: files }, (_, index) =>
-        h('sitemap', null, h('loc', null, `${origin}/sitemap-${index + 1}.xml`))
+    const site = escaped(origin);
+    const entries = Array.from(
+        { length: files },
+        (_, at) => `<sitemap><loc>${site}/sitemap-${at + 1}.xml</loc></sitemap>`
     );
     return xmlDocument('sitemapindex', entries);
 }

@@ -1,5 +1,5 @@
-import { createContext } from 'preact';
-import { useContext } from 'preact/hooks';
+import type { VNode } from 'preact';
+import { renderToString } from 'preact-render-to-string';
 import { nameIn, type Language } from '@contract/language';
 import type { Brand, PartSummary } from '@contract/records/common';
 import type { Assets } from './assets/assets';
@@ -15,12 +15,23 @@ export interface Visit {
     userId?: string;
 }
 
-export const VisitContext = createContext<Visit | null>(null);
+// Rendering is synchronous, so one variable does the work of a context. Preact's own ties every component to the
+// page's root, and whole pages then outlive the young heap.
+let rendering: Visit | undefined;
+
+export function renderFor(visit: Visit, tree: VNode): string {
+    const outer = rendering;
+    rendering = visit;
+    try {
+        return renderToString(tree);
+    } finally {
+        rendering = outer;
+    }
+}
 
 export function useVisit(): Visit {
-    const visit = useContext(VisitContext);
-    if (!visit) throw new Error('A page was rendered outside a visit');
-    return visit;
+    if (!rendering) throw new Error('A page was rendered outside a visit');
+    return rendering;
 }
 
 export function brandName({ brands, language }: Visit, brandId: string): string {

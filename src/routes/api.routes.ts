@@ -59,7 +59,7 @@ function answer(context: Context, endpoint: Endpoint, handle: Handler<Endpoint>)
         const reply = await handle(context, { caller, input, id, request, response } as Call<Endpoint>);
         const text = reply instanceof JsonText ? reply.text : JSON.stringify(reply);
         response.setHeader('Content-Type', 'application/json; charset=utf-8');
-        if (endpoint.compressed) endCompressed(request, response, text);
+        if (endpoint.compressed) await endCompressed(request, response, text);
         else response.end(text);
     };
 }

@@ -1,16 +1,18 @@
-import compression from 'compression';
-import express, { type Express } from 'express';
+import type { Express } from 'express';
+import servePacked from 'express-static-gzip';
 import { paths } from '../config/paths';
+import { KEPT_FOR_GOOD } from '../controllers/site/static.controller';
 
-/** The merchant app's web build. Everything but its first page has a content hash in its name. */
+/** The merchant app's web build, which the build has compressed. Everything but its first page has a hash in its name. */
 export function mountWebApp(app: Express): void {
     app.use(
         '/app',
-        compression(),
-        express.static(paths.webApp, {
-            setHeaders: (response, path) => {
-                const isHashed = /[0-9a-f]{32}/.test(path);
-                response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+        servePacked(paths.webApp, {
+            enableBrotli: true,
+            orderPreference: ['br'],
+            serveStatic: {
+                setHeaders: (response, path) =>
+                    response.setHeader('Cache-Control', /[0-9a-f]{32}/.test(path) ? KEPT_FOR_GOOD : 'no-cache')
             }
         })
     );

@@ -1,43 +1,18 @@
-import { extname } from 'node:path';
-import compression from 'compression';
-import express, { type ErrorRequestHandler, type Express, type Request, type RequestHandler } from 'express';
+import express, { type Express } from 'express';
 import { limits } from '@contract/limits';
 import * as account from '../controllers/site/account.controller';
 import * as chat from '../controllers/site/chat.controller';
 import * as crawler from '../controllers/site/crawler.controller';
+import { showRefusals } from '../controllers/site/refusal.controller';
 import * as requestForm from '../controllers/site/request-form.controller';
 import * as requests from '../controllers/site/request.controller';
 import * as shop from '../controllers/site/shop.controller';
 import { Site } from '../controllers/site/site';
+import { serveStatic } from '../controllers/site/static.controller';
 import type { Context } from '../services/context';
-import { asRefusal } from '../services/failure';
-import { found, Refusal } from '../services/refusal';
+import { Refusal } from '../services/refusal';
 
-const SITE_PATH = /^\/(?:(?:parts|my|privacy|data-deletion)(?:\/|$)|$)/;
-
-const compress = compression();
 const readForm = express.urlencoded({ limit: limits.jsonBytes });
-
-function serveStatic({ assets }: Site): RequestHandler {
-    return ({ path }, response) => {
-        const content = found(assets.contentAt(path));
-        response.set('Cache-Control', 'public, max-age=31536000, immutable').type(extname(path)).end(content);
-    };
-}
-
-function isForPerson(request: Request, { code }: Refusal): boolean {
-    // Plain HTTP gets no page at all.
-    if (code === 'tls_required') return false;
-    return SITE_PATH.test(request.path) || (code === 'not_found' && request.accepts('json', 'html') === 'html');
-}
-
-function showErrors(site: Site, { log }: Context): ErrorRequestHandler {
-    return (error: unknown, request, response, next) => {
-        const refusal = asRefusal(error, log);
-        if (response.headersSent || !isForPerson(request, refusal)) return next(refusal);
-        site.showRefusal(request, response, refusal);
-    };
-}
 
 export function mountWebsite(app: Express, context: Context): void {
     const site = new Site(context);
@@ -45,10 +20,10 @@ export function mountWebsite(app: Express, context: Context): void {
     app.get('/parts', site.forEveryone(shop.showSearch));
     app.get('/parts/:id', site.forEveryone(shop.showListing));
     app.get('/privacy', site.forEveryone(account.showPrivacy));
-    app.get('/static/:hash/:name', compress, serveStatic(site));
+    app.get('/static/:hash/:name', serveStatic(site.assets));
     app.get('/robots.txt', crawler.serveRobots(context));
-    app.get('/sitemap.xml', compress, crawler.serveSitemap(context));
-    app.get('/sitemap-:number.xml', compress, crawler.serveSitemapFile(context));
+    app.get('/sitemap.xml', crawler.serveSitemap(context));
+    app.get('/sitemap-:number.xml', crawler.serveSitemapFile(context));
 
     app.get(['/my/sign-in', '/my/sign-in/code'], site.forVisitor(account.showSignIn));
     app.post('/my/sign-in', readForm, site.forVisitor(account.sendCode));
@@ -73,5 +48,5 @@ export function mountWebsite(app: Express, context: Context): void {
     app.post('/my/chats/:id', readForm, site.forCustomer(chat.postMessageForm));
 
     app.use((_request, _response, next) => next(new Refusal('not_found')));
-    app.use(showErrors(site, context));
+    app.use(showRefusals(site, context));
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { Agent } from 'undici';
+import { Agent, FormData } from 'undici';
 import { openTls, portOf } from '../support/certificates';
 import { clientOf } from '../support/client';
 import { newPhone, signIn } from '../support/market';
@@ -43,6 +43,16 @@ describe('at a twentieth of the limits', () => {
         expect(await successesOf((count) => user.post('/requests', { ...part, partName: `Door ${count}` }))).toBe(5);
         expect(await successesOf(() => user.patch('/me', { name: 'Sample' }))).toBe(30);
         expect((await user.post('/auth/sign-out')).status).toBe(200);
+    });
+
+    test('a website form sent past the limit comes back with its text', async () => {
+        const user = await signIn(fromNewAddress());
+        await successesOf(() => user.patch('/me', { name: 'Sample' }));
+        const form = new FormData();
+        form.set('partName', 'Left door');
+        form.set('photos', new Blob(['photo']), 'photo.jpg');
+        const { status, body } = await user.post('/my/requests/new', form);
+        expect([status, body]).toEqual([429, expect.stringContaining('name="partName" value="Left door"')]);
     });
 
     test('an address has 150 reads, whatever it claims to be forwarded for', async () => {

@@ -114,6 +114,14 @@ test('a file that is no photo is refused beside its field, and the text is kept'
     expect(body).toContain('value="Door"');
 });
 
+test('a form from another site does not come back as one of ours', async () => {
+    const { status, body } = await visitor.post('/my/requests/new', formOf({ partName: 'Planted' }), {
+        origin: 'https://elsewhere.example'
+    });
+    expect(status).toBe(403);
+    expect(body).not.toContain('Planted');
+});
+
 test("a customer's pages are his alone, and are neither stored nor compressed", async () => {
     const { requestId, conversationId } = await list();
     const stranger = await signIn(server);

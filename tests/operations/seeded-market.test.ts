@@ -25,7 +25,7 @@ describeWith('initdb')('a seeded market', () => {
 
     test('a large sitemap is an index of files that hold every live listing once', async () => {
         const files = (await visitor.get('/sitemap.xml')).body.match(/\/sitemap-\d+\.xml/g);
-        expect(files).toEqual(['/sitemap-1.xml', '/sitemap-2.xml']);
+        expect(files).toEqual([1, 2, 3, 4, 5, 6].map((number) => `/sitemap-${number}.xml`));
         const xml = (await Promise.all(files.map((file) => succeeded(visitor.get(file))))).join('');
         const listed = xml.match(/(?<=\/parts\/)[0-9a-f-]{36}(?=<)/g);
         expect(listed).toEqual(await idsOf('select id from live_listings order by created_at, id'));

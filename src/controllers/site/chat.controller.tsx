@@ -9,7 +9,7 @@ import { markRead, sendMessage } from '../../services/chat/chat-write.service';
 import type { Context } from '../../services/context';
 import { parseOrRefuse } from '../../services/refusal';
 import { receivePhotoForm, refusedForm, textsOf } from './forms';
-import { idIn, type CustomerCall, type PageHandler, type Reply } from './site';
+import { idIn, LIST_LENGTH, type CustomerCall, type PageHandler, type Reply } from './site';
 
 async function threadPage(context: Context, { request, caller }: CustomerCall, form: FormState): Promise<Reply> {
     const id = idIn(request);
@@ -17,13 +17,13 @@ async function threadPage(context: Context, { request, caller }: CustomerCall, f
     const conversation = (await readConversation(context, caller, id)).value;
     // Marked before the list is read, so that no message counts as read without having been shown.
     if (!cursor) await markRead(context, caller, id);
-    const messages = (await listMessages(context, caller, id, { cursor, limit: limits.page.max })).value;
+    const messages = (await listMessages(context, caller, id, { cursor, limit: limits.page.usual })).value;
     return <ThreadPage conversation={conversation} messages={messages} cursor={cursor} form={form} />;
 }
 
 export const showChats: PageHandler<CustomerCall> = async (context, { request, caller }) => {
     const { cursor } = textsOf(request.query);
-    const chats = await listConversations(context, caller, { cursor, limit: limits.page.usual });
+    const chats = await listConversations(context, caller, { cursor, limit: LIST_LENGTH });
     return <ChatsPage chats={chats.value} cursor={cursor} />;
 };
 

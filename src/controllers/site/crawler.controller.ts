@@ -1,4 +1,5 @@
-import type { RequestHandler, Response } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
+import { endCompressed } from '../../middleware/compressed-reply';
 import { renderSitemap, renderSitemapIndex } from '../../pages/sitemap';
 import type { Context } from '../../services/context';
 import { countSitemapFiles, listSitemapEntries } from '../../services/listing/listing-sitemap.service';
@@ -7,8 +8,8 @@ import { originOf } from './site';
 
 const FIXED_PAGES = ['/', '/parts', '/privacy', '/data-deletion'];
 
-function sendXml(response: Response, xml: string): void {
-    response.set('Cache-Control', 'no-cache').type('xml').end(xml);
+function sendXml(request: Request, response: Response, xml: string): Promise<void> {
+    return endCompressed(request, response.set('Cache-Control', 'no-cache').type('xml'), xml);
 }
 
 async function sitemapFile(context: Context, origin: string, number: number): Promise<string> {
@@ -24,7 +25,8 @@ export function serveSitemap(context: Context): RequestHandler {
     return async (request, response) => {
         const origin = originOf(context, request);
         const files = await countSitemapFiles(context);
-        sendXml(response, files > 1 ? renderSitemapIndex(origin, files) : await sitemapFile(context, origin, 1));
+        const xml = files > 1 ? renderSitemapIndex(origin, files) : await sitemapFile(context, origin, 1);
+        await sendXml(request, response, xml);
     };
 }
 
@@ -32,7 +34,7 @@ export function serveSitemapFile(context: Context): RequestHandler {
     return async (request, response) => {
         const number = String(request.params.number);
         if (!/^[1-9]\d{0,4}$/.test(number)) throw new Refusal('not_found');
-        sendXml(response, await sitemapFile(context, originOf(context, request), Number(number)));
+        await sendXml(request, response, await sitemapFile(context, originOf(context, request), Number(number)));
     };
 }
 

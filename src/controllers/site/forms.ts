@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 import { errorCatalogue, type ErrorCode } from '@contract/errors';
 import type { Bilingual } from '@contract/language';
 import { mediaUrlPattern } from '@contract/media';
@@ -46,8 +46,20 @@ export function refusedForm({ log }: Context, response: Response, form: FormStat
     return { ...form, refusal: code, problems: Object.fromEntries(problems) };
 }
 
+type TypedForm = Required<Pick<FormState, 'values' | 'photoUrls'>>;
+
+/** A read form's text, and the photos that it had stored before. */
+export function typedFormOf(request: Request): TypedForm {
+    const { photoUrls, ...fields } = (request.body ?? {}) as Record<string, unknown>;
+    const stored = [photoUrls]
+        .flat()
+        .map(String)
+        .filter((url) => mediaUrlPattern.test(url));
+    return { values: textsOf(fields), photoUrls: stored };
+}
+
 interface ReceivedForm {
-    form: Required<Pick<FormState, 'values' | 'photoUrls'>>;
+    form: TypedForm;
     /** The same for a repeat of this very submission, and different once anything in it is changed. */
     clientId: string;
     /** Why a photo was not taken. The text and the other photos are kept all the same. */
@@ -65,16 +77,12 @@ export async function receivePhotoForm(
     const photos = await readPhotoForm(request, response, { name: 'photos', count, bytes: CAMERA_PHOTO_BYTES }).catch(
         remember
     );
-    const body = (request.body ?? {}) as Record<string, unknown>;
-    const photoUrls = [body.photoUrls]
-        .flat()
-        .map(String)
-        .filter((url) => mediaUrlPattern.test(url));
-    const fingerprint = createHash('sha256').update(JSON.stringify(body));
+    const form = typedFormOf(request);
+    const fingerprint = createHash('sha256').update(JSON.stringify(request.body ?? {}));
     for (const bytes of photos ?? []) {
         fingerprint.update(bytes);
         const stored = await storePhoto(context, caller.userId, bytes).catch(remember);
-        if (stored) photoUrls.push(stored.url);
+        if (stored) form.photoUrls.push(stored.url);
     }
-    return { form: { values: textsOf(body), photoUrls }, clientId: fingerprint.digest('hex'), photoError };
+    return { form, clientId: fingerprint.digest('hex'), photoError };
 }

@@ -11,7 +11,7 @@ import { listReceivedOffers } from '../../services/offer/offer-read.service';
 import { parseOrRefuse, Refusal } from '../../services/refusal';
 import { listMyRequests, readRequest } from '../../services/request/request-read.service';
 import { textsOf } from './forms';
-import { idIn, type CustomerCall, type PageHandler } from './site';
+import { idIn, LIST_LENGTH, type CustomerCall, type PageHandler } from './site';
 
 interface RequestView {
     request: PartRequest;
@@ -58,7 +58,7 @@ function offerIs(standing: Standing): (view: RequestView, call: CustomerCall) =>
 
 export const showRequests: PageHandler<CustomerCall> = async (context, { request, caller }) => {
     const { cursor } = textsOf(request.query);
-    const requests = await listMyRequests(context, caller, { cursor, limit: limits.page.usual });
+    const requests = await listMyRequests(context, caller, { cursor, limit: LIST_LENGTH });
     return <RequestsPage requests={requests.value} cursor={cursor} />;
 };
 

@@ -1,23 +1,22 @@
-import { parse } from 'cookie';
 import type { Request, RequestHandler, Response } from 'express';
 import type { VNode } from 'preact';
-import { renderToString } from 'preact-render-to-string';
 import { recordId } from '@contract/input/fields';
-import { languages, type Language } from '@contract/language';
+import type { Language } from '@contract/language';
 import { endCompressed } from '../../middleware/compressed-reply';
 import { identifyCaller } from '../../middleware/session.middleware';
 import { signInAddress } from '../../pages/addresses';
 import { Assets } from '../../pages/assets/assets';
-import { ErrorPage } from '../../pages/public/error.page';
-import { VisitContext, type Visit } from '../../pages/visit';
+import { renderFor, type Visit } from '../../pages/visit';
 import type { Context } from '../../services/context';
 import { listBrands } from '../../services/reference/brand.service';
-import { found, type Refusal } from '../../services/refusal';
+import { found, Refusal } from '../../services/refusal';
 import type { Caller } from '../../services/session/caller';
+import { chooseLanguage } from './language';
 
-const LANGUAGE_COOKIE = 'lang';
-const LANGUAGE_KEPT_MS = 365 * 24 * 60 * 60 * 1000;
 const BRANDS_KEPT_MS = 5000;
+
+/** A customer's own lists go uncompressed, so a page of them is shorter than the API's. */
+export const LIST_LENGTH = 12;
 
 export interface PageCall {
     request: Request;
@@ -46,21 +45,6 @@ export function originOf({ settings }: Context, request: Request): string {
     return settings.PUBLIC_URL ?? `https://${request.headers.host}`;
 }
 
-function chooseLanguage(request: Request, response: Response): Language {
-    const remembered = parse(request.headers.cookie ?? '')[LANGUAGE_COOKIE];
-    const asked = [request.query.lang].flat().at(-1);
-    const language =
-        languages.find((known) => known === asked) ?? languages.find((known) => known === remembered) ?? 'ar';
-    if (asked === language && remembered !== language)
-        response.cookie(LANGUAGE_COOKIE, language, {
-            maxAge: LANGUAGE_KEPT_MS,
-            secure: true,
-            httpOnly: true,
-            sameSite: 'lax'
-        });
-    return language;
-}
-
 /** Turns page handlers into Express handlers, and holds what all pages share. */
 export class Site {
     readonly assets = new Assets();
@@ -75,7 +59,7 @@ export class Site {
             const call = await this.begin(request, response);
             const page = await handle(this.context, call);
             response.setHeader('Cache-Control', 'no-cache').vary('Cookie');
-            this.send(call, page, { isPublic: true });
+            await this.send(call, page, { isPublic: true });
         };
     }
 
@@ -83,7 +67,7 @@ export class Site {
     forVisitor(handle: PageHandler): RequestHandler {
         return async (request, response) => {
             const call = await this.begin(request, response);
-            this.send(call, await handle(this.context, call));
+            await this.send(call, await handle(this.context, call));
         };
     }
 
@@ -91,20 +75,15 @@ export class Site {
         return async (request, response) => {
             const call = await this.begin(request, response);
             const caller = await identifyCaller(this.context, request);
+            if (!caller && isWrittenForm(request)) throw new Refusal('signed_out');
             if (!caller) return this.send(call, { seeOther: signInAddress(pageBehind(request)) });
-            this.send(call, await handle(this.context, { ...call, caller }), caller);
+            await this.send(call, await handle(this.context, { ...call, caller }), caller);
         };
     }
 
-    /** Reads nothing, since the database may be what failed. */
-    showRefusal(request: Request, response: Response, { code, status, details }: Refusal): void {
-        if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
-        response.status(status).set('Cache-Control', 'no-store');
-        const path = code === 'not_found' ? '/' : pageBehind(request);
-        this.send(
-            { request, response, language: chooseLanguage(request, response) },
-            <ErrorPage code={code} path={path} />
-        );
+    /** With the brands as last read, so that it needs no database. */
+    show(request: Request, response: Response, page: VNode): Promise<void> {
+        return this.send({ request, response, language: chooseLanguage(request, response) }, page);
     }
 
     private async begin(request: Request, response: Response): Promise<PageCall> {
@@ -116,19 +95,28 @@ export class Site {
         return { request, response, language: chooseLanguage(request, response) };
     }
 
-    private send({ request, response, language }: PageCall, reply: Reply, { userId, isPublic }: Audience = {}): void {
+    private async send(
+        { request, response, language }: PageCall,
+        reply: Reply,
+        { userId, isPublic }: Audience = {}
+    ): Promise<void> {
         if ('seeOther' in reply) return response.redirect(303, reply.seeOther);
         const { brands, assets } = this;
         const visit = { language, origin: originOf(this.context, request), brands, assets, userId };
         response.setHeader('Content-Type', 'text/html; charset=utf-8');
-        const html = `<!doctype html>${renderToString(<VisitContext.Provider value={visit}>{reply}</VisitContext.Provider>)}`;
-        if (isPublic) endCompressed(request, response, html);
+        const html = `<!doctype html>${renderFor(visit, reply)}`;
+        if (isPublic) await endCompressed(request, response, html);
         else response.end(html);
     }
 }
 
+/** A request or a message, whose text a redirect would lose. */
+export function isWrittenForm({ method, path }: Request): boolean {
+    return method === 'POST' && /^\/my\/(?:requests\/new|chats\/[^/]+)$/.test(path);
+}
+
 /** The page that a call asked for, or that its form was on. */
-function pageBehind({ method, path, originalUrl }: Request): string {
+export function pageBehind({ method, path, originalUrl }: Request): string {
     if (method === 'POST') return path.replace(/\/(?:offers\/.*|close|code)$/, '').replace(/sign-out$/, 'account');
     // Two slashes would name another host.
     return originalUrl.replace(/^[/\\]+/, '/');

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { paths } from '../../config/paths';
 import { iconStyles } from './icons';
+import { packedFormsOf, type PackedForm } from './packing';
 import { themeStyles } from './theme-styles';
 
 const STYLE_SHEETS = ['base', 'controls', 'shop', 'customer'];
@@ -13,10 +14,15 @@ const FONTS = [
     { family: 'IBM Plex Sans Arabic', weight: 700, file: 'plex-arabic-bold.woff2' }
 ];
 
+interface StaticFile {
+    plain: Buffer;
+    packed: PackedForm[];
+}
+
 /** The site's static files, held in memory under addresses that change with their content. */
 export class Assets {
     private readonly urlByName = new Map<string, string>();
-    private readonly contentByUrl = new Map<string, Buffer>();
+    private readonly fileByUrl = new Map<string, StaticFile>();
 
     constructor() {
         const readPublic = (...path: string[]): Buffer => readFileSync(join(paths.publicFiles, ...path));
@@ -37,14 +43,14 @@ export class Assets {
         return url;
     }
 
-    contentAt(url: string): Buffer | undefined {
-        return this.contentByUrl.get(url);
+    fileAt(url: string): StaticFile | undefined {
+        return this.fileByUrl.get(url);
     }
 
     private add(name: string, content: Buffer): string {
         const url = `/static/${createHash('sha256').update(content).digest('hex').slice(0, 10)}/${name}`;
         this.urlByName.set(name, url);
-        this.contentByUrl.set(url, content);
+        this.fileByUrl.set(url, { plain: content, packed: packedFormsOf(name, content) });
         return url;
     }
 }

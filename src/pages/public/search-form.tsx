@@ -1,5 +1,5 @@
 import type { VNode } from 'preact';
-import { renderToString } from 'preact-render-to-string';
+
 import { cities, cityLabel } from '@contract/cities';
 import type { ListingQuery } from '@contract/endpoints/listing';
 import { conditionLabels } from '@contract/format';
@@ -9,7 +9,7 @@ import { conditions } from '@contract/records/offer';
 import { HiddenFields } from '../components/form';
 import { activeBrands, choicesOf, Options, type Choice } from '../components/options';
 import { Pill } from '../components/pieces';
-import { brandName, useVisit, VisitContext, type Visit } from '../visit';
+import { brandName, renderFor, useVisit, type Visit } from '../visit';
 import { commonWords } from '../words/common';
 import { shopWords } from '../words/shop';
 
@@ -103,11 +103,7 @@ const blankFields = new WeakMap<Visit['brands'], Partial<Bilingual>>();
 function blankFieldsFor(visit: Visit): string {
     const rendered = blankFields.get(visit.brands) ?? {};
     blankFields.set(visit.brands, rendered);
-    return (rendered[visit.language] ??= renderToString(
-        <VisitContext.Provider value={visit}>
-            <FilterFields search={{}} />
-        </VisitContext.Provider>
-    ));
+    return (rendered[visit.language] ??= renderFor(visit, <FilterFields search={{}} />));
 }
 
 export function Filters({ search }: { search: Search }): VNode {

@@ -32,5 +32,13 @@ export const commonWords = defineWords({
     tryAgain: { en: 'Try again', ar: 'جرّب تاني' },
     noSuchPage: { en: 'There is no such page', ar: 'الصفحة دي مش موجودة' },
     noSuchPageHint: { en: 'Check the address, or search for your part.', ar: 'راجع اللينك، أو دوّر على قطعتك.' },
+    unsent: { en: 'This is not sent yet', ar: 'لسه ما اتبعتش' },
+    unsentHint: {
+        en: 'What you typed is kept on this page. Leave it open, and send again.',
+        ar: 'اللي كتبته محفوظ في الصفحة دي. سيبها مفتوحة وابعت تاني.'
+    },
+    signInAside: { en: 'Sign in, in a new tab', ar: 'سجّل دخول في صفحة جديدة' },
+    photosAgain: { en: 'Choose any photos again', ar: 'لو كان في صور، اختارها تاني' },
+    sendAgain: { en: 'Send again', ar: 'ابعت تاني' },
     failed: { en: 'That did not work', ar: 'العملية ما تمّتش' }
 });

@@ -7,9 +7,9 @@ export interface SitemapEntry {
     updatedAt: string;
 }
 
-// The protocol allows a file 50,000 addresses, and a listing has one in each language. The gap between
-// these two leaves room for what is listed before the files are divided again.
-const LISTINGS_PER_FILE = 5000;
+// Small files keep each call short. The protocol allows a file 50,000 addresses, and a listing has one in each
+// language. The gap between these two leaves room for what is listed before the files are divided again.
+const LISTINGS_PER_FILE = 1000;
 const MOST_PER_FILE = 20_000;
 const DIVISION_KEPT_MS = 10 * 60_000;
 
