@@ -1,4 +1,4 @@
-// Rewrites the logo, the app's icons and its splash picture: run `npx tsx scripts/draw-logo.ts`.
+// Rewrites the logo, the link preview, the app's icons and its splash picture: run `npx tsx scripts/draw-logo.ts`.
 import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { palettes } from '../contract/theme';
@@ -42,6 +42,10 @@ const pictures: [name: string, svg: string, pixels: number][] = [
 ];
 
 writeFileSync('public/logo.svg', logo(0.72, tile(22)));
+void sharp(Buffer.from(logo(0.5, tile(0))), { density: 800 })
+    .resize(1200, 630, { fit: 'contain', background: brand })
+    .png({ palette: true })
+    .toFile('public/share.png');
 for (const [name, svg, pixels] of pictures) {
     void sharp(Buffer.from(svg), { density: 800 })
         .resize(pixels)

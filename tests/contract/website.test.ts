@@ -6,7 +6,7 @@ import { startServer } from '../support/server';
 let server, visitor, merchant, customer;
 
 beforeAll(async () => {
-    server = await startServer();
+    server = await startServer({ OPERATOR: 'Parts & Co <privacy@parts.example>' });
     visitor = clientOf(server);
     [merchant, customer] = [await newMerchant(server), await signIn(server)];
 });
@@ -38,6 +38,10 @@ test("a listing's page describes it to link previews and search engines, and mar
         name: expect.stringContaining('</script><b>"Mirror'),
         offers: { price: 1250, priceCurrency: 'EGP', availability: 'https://schema.org/InStock' }
     });
+});
+
+test('the privacy page names the operator', async () => {
+    expect((await visitor.get('/privacy')).body).toContain('Parts &amp; Co &lt;privacy@parts.example>');
 });
 
 test('no public page holds anything private', async () => {

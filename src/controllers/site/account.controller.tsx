@@ -82,7 +82,7 @@ export const signOut: PageHandler = async (context, { request, response }) => {
     return { seeOther: '/' };
 };
 
-export const showPrivacy: PageHandler = () => <PrivacyPage />;
+export const showPrivacy: PageHandler = ({ settings }) => <PrivacyPage operator={settings.OPERATOR} />;
 
 export const showDeletion: PageHandler = async (context, { request }) => (
     <DeletionPage stage={(await identifyCaller(context, request)) ? 'signedIn' : 'signedOut'} />

@@ -25,13 +25,18 @@ function Clauses({ clauses }: { clauses: Clause[] }): VNode {
     );
 }
 
-export function PrivacyPage(): VNode {
+export function PrivacyPage({ operator }: { operator?: string }): VNode {
     const { language } = useVisit();
     const words = commonWords[language];
     return (
         <Layout title={words.privacy} path="/privacy" indexed>
             <div class="wrap narrow page stack">
                 <h1>{words.privacy}</h1>
+                {operator && (
+                    <p class="secondary">
+                        {legalWords[language].runBy} <bdi>{operator}</bdi>
+                    </p>
+                )}
                 <Clauses clauses={privacyClauses} />
                 <a class="text-link" href={inLanguage('/data-deletion', language)}>
                     {words.deletion}

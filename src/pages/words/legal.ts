@@ -95,6 +95,7 @@ export const deletionClauses: Clause[] = [
 ];
 
 export const legalWords = defineWords({
+    runBy: { en: 'Answerable for this market and your data:', ar: 'المسؤول عن السوق وعن بياناتك:' },
     signInFirst: { en: 'Sign in to ask for deletion', ar: 'سجّل دخول عشان تطلب الحذف' },
     inTheApp: {
         en: 'Merchants can also ask in the app, under Profile.',
