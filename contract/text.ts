@@ -27,3 +27,8 @@ export function characterCount(text: string): number {
 export function isolateLeftToRight(text: string): string {
     return `\u2066${text}\u2069`;
 }
+
+/** Keeps a short phrase, such as a price and its currency, on one line. */
+export function unbroken(text: string): string {
+    return text.replaceAll(' ', '\u00a0');
+}

@@ -35,7 +35,7 @@ export function scrollList(page, screens, kind = 'request') {
 export async function openFromMenu(page, entry, language = 'en') {
     const { feed } = wordsIn(language);
     await button(page, feed.menu).click();
-    await button(page, feed[entry]).click();
+    await page.getByRole('dialog').getByRole('button', { name: feed[entry] }).click();
 }
 
 /** Waits until the app has written this text to the phone's storage. */

@@ -12,6 +12,8 @@ import { useKnownCard, useRequest } from './useRequest';
 export interface OfferSubject {
     /** Undefined until the form has enough to open. */
     part: PartSummary | undefined;
+    /** The customer's photo, if the feed had one. */
+    thumbnailUrl: string | undefined;
     /** The offer that he holds, or the ended one that he is pricing again. */
     offer: Offer | undefined;
     /** Why no price can be sent any more. */
@@ -40,5 +42,5 @@ export function useOfferSubject(requestId: string, offerId: string | undefined):
     // A send without an answer may be what took the request, and only sending it again can tell.
     const isTaken = hasEnded && offer?.status !== 'sent' && !isUnanswered;
     const obstacle = isAgreed ? 'agreed' : isTaken ? 'taken' : undefined;
-    return { part, offer, obstacle, awaited: heldId ? held : request };
+    return { part, thumbnailUrl: card?.thumbnailUrl ?? undefined, offer, obstacle, awaited: heldId ? held : request };
 }

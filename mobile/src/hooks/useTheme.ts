@@ -1,8 +1,8 @@
-import { useColorScheme } from 'react-native';
 import { palettes, type Palette } from '@contract/theme';
+import { useThemeStore } from '../stores/theme.store';
 
 export function usePalette(): Palette {
-    return palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+    return useThemeStore(({ isDark }) => (isDark ? palettes.dark : palettes.light));
 }
 
 /** Builds a component's styles once for each theme, and gives the hook that picks between them. */

@@ -50,7 +50,7 @@ export function Tabs(): ReactNode {
                 tabBarHideOnKeyboard: true,
                 tabBarLabelPosition: 'below-icon',
                 tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2 },
-                tabBarBadgeStyle: { backgroundColor: palette.brand, color: palette.onBrand }
+                tabBarBadgeStyle: { end: -14, backgroundColor: palette.brand, color: palette.onBrand }
             }}
         >
             <Tab.Screen

@@ -9,14 +9,10 @@ import type { ScreenProps } from '../navigation/routes';
 export function OfferFormScreen({ route }: ScreenProps<'OfferForm'>): ReactNode {
     const { t } = useLanguage();
     const { requestId, offerId } = route.params;
-    const { part, offer, obstacle, awaited } = useOfferSubject(requestId, offerId);
+    const { part, awaited, ...subject } = useOfferSubject(requestId, offerId);
     return (
-        <Screen title={t(offer?.status === 'sent' ? 'offers.editTitle' : 'offers.newTitle')}>
-            {part ? (
-                <OfferEditor requestId={requestId} part={part} offer={offer} obstacle={obstacle} />
-            ) : (
-                <Awaiting query={awaited} />
-            )}
+        <Screen title={t(subject.offer?.status === 'sent' ? 'offers.editTitle' : 'offers.newTitle')}>
+            {part ? <OfferEditor requestId={requestId} part={part} {...subject} /> : <Awaiting query={awaited} />}
         </Screen>
     );
 }

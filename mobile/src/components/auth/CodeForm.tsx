@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { codeCheckInput } from '@contract/endpoints/account';
-import { isolateLeftToRight } from '@contract/text';
+import { isolateLeftToRight, unbroken } from '@contract/text';
 import { typeSize } from '@contract/theme';
 import { useAction } from '../../hooks/useAction';
 import { useContractForm } from '../../hooks/useContractForm';
@@ -32,7 +32,7 @@ export function CodeForm({ sent: { identifier, resendAt }, onCheck, onResend, on
                 name="code"
                 label={t('account.code')}
                 hint={t('account.codeSent', {
-                    identifier: isolateLeftToRight(maskPhone(identifier).replaceAll(' ', '\u00a0'))
+                    identifier: isolateLeftToRight(unbroken(maskPhone(identifier)))
                 })}
                 inputMode="numeric"
                 autoComplete="one-time-code"

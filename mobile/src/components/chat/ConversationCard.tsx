@@ -34,7 +34,7 @@ export function ConversationCard({ conversation, now }: { conversation: Conversa
     const carName = useCarName();
     const otherName = useOtherName();
     const lastLine = useLastLine(conversation);
-    const { id, part, merchantId, unreadMerchant, unreadCustomer, lastMessageAt } = conversation;
+    const { id, part, merchantId, unreadMerchant, unreadCustomer, lastMessage, lastMessageAt } = conversation;
     const unread = useSessionStore((session) => session.userId) === merchantId ? unreadMerchant : unreadCustomer;
     return (
         <Card
@@ -60,7 +60,8 @@ export function ConversationCard({ conversation, now }: { conversation: Conversa
                         size="small"
                         bold={unread > 0}
                         color={unread > 0 ? 'text' : 'textSecondary'}
-                        numberOfLines={1}
+                        // Cut short, 38,000 would read as 8,000 in an Arabic line.
+                        numberOfLines={lastMessage?.event ? 2 : 1}
                         style={styles.line}
                     >
                         {lastLine}

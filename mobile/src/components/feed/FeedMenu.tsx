@@ -27,7 +27,7 @@ export function FeedMenu(): ReactNode {
             {isOpen && (
                 <Sheet title={t('feed.menu')} onClose={() => setOpen(false)}>
                     {entries.map(({ screen, icon, title, hint }) => (
-                        <Card key={screen} aria-label={t(title)} onPress={() => go(screen)}>
+                        <Card key={screen} onPress={() => go(screen)}>
                             <Row gap="md">
                                 <Icon name={icon} size={24} color="brandText" />
                                 <Column grow>

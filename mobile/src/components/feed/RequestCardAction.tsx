@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatPrice } from '@contract/format';
+import { unbroken } from '@contract/text';
 import { touchSize } from '@contract/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSkipping } from '../../hooks/useSkipping';
@@ -59,7 +60,7 @@ export function RequestCardAction({ card, now, isSkipped, guard }: ActionProps):
             <Row>
                 <Icon name="checkmark-circle" color="success" />
                 <AppText size="small" bold color="textSecondary" style={styles.wide}>
-                    {t('feed.myPrice', { price: formatPrice(myOffer.price, language).replace(' ', '\u00a0') })}
+                    {t('feed.myPrice', { price: unbroken(formatPrice(myOffer.price, language)) })}
                 </AppText>
                 <Button compact variant="plain" icon="create-outline" label={t('feed.edit')} onPress={price} />
             </Row>
@@ -67,10 +68,21 @@ export function RequestCardAction({ card, now, isSkipped, guard }: ActionProps):
     }
     return (
         <Row>
-            <Button compact variant="quiet" label={t('feed.skip')} onPress={guard(() => skip(card))} />
-            <Button compact icon="pricetag-outline" label={t('feed.addPrice')} onPress={price} style={styles.wide} />
+            <Button
+                compact
+                variant="quiet"
+                label={t('feed.skip')}
+                onPress={guard(() => skip(card))}
+                style={styles.yielding}
+            />
+            <Button compact icon="pricetag-outline" label={t('feed.addPrice')} onPress={price} style={styles.main} />
         </Row>
     );
 }
 
-const styles = StyleSheet.create({ foot: { minHeight: touchSize }, wide: { flex: 1 } });
+const styles = StyleSheet.create({
+    foot: { minHeight: touchSize },
+    wide: { flex: 1 },
+    main: { flexGrow: 1 },
+    yielding: { flexShrink: 1 }
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { cityLabel } from '@contract/cities';
 import type { FeedItem } from '@contract/records/request';
+import { unbroken } from '@contract/text';
 import { useLanguage } from '../../hooks/useLanguage';
 import { isOpen } from '../../utils/feed-pages';
 import { DAY, formatAge, formatTimeLeft } from '../../utils/time';
@@ -23,7 +24,7 @@ export function RequestFacts({ request, now, ...text }: FactsProps & AppTextProp
         count === 0 ? t('feed.noOffers') : t('feed.offers', { count })
     ];
     // A line breaks between facts, never inside one. The first mark sets the direction, whatever the city's script.
-    const line = facts.map((fact) => fact.replaceAll(' ', '\u00a0')).join('\u00a0· ');
+    const line = facts.map(unbroken).join('\u00a0· ');
     return <AppText {...text}>{(language === 'ar' ? '\u200f' : '\u200e') + line}</AppText>;
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { cityLabel } from '@contract/cities';
 import type { RequestDetail } from '@contract/records/request';
+import { isolateLeftToRight } from '@contract/text';
 import { useLanguage } from '../../hooks/useLanguage';
 import { showToast } from '../../stores/overlay.store';
 import { formatMoment } from '../../utils/time';
@@ -24,7 +25,9 @@ function VinCard({ vin }: { vin: string }): ReactNode {
             <Row gap="xs">
                 <Column grow>
                     <Field label={t('feed.vin')}>
-                        <AppText selectable style={styles.vin}>{`\u2066${vin}\u2069`}</AppText>
+                        <AppText selectable style={styles.vin}>
+                            {isolateLeftToRight(vin)}
+                        </AppText>
                     </Field>
                 </Column>
                 <IconButton

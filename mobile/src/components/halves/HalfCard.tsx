@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Half } from '@contract/records/account';
+import { isolateLeftToRight } from '@contract/text';
 import { useBrandName } from '../../hooks/useBrands';
 import { useLanguage } from '../../hooks/useLanguage';
 import { AppText } from '../common/AppText';
@@ -28,7 +29,9 @@ export function HalfCard({ half, isInUse, disabled, onEdit, onRemove }: HalfCard
                     <AppText bold>{car}</AppText>
                     <Row wrap gap="xs">
                         <Pill tone="brand" text={t(`feed.sections.${section}`)} />
-                        <Pill text={yearFrom === yearTo ? String(yearFrom) : `\u2066${yearFrom}–${yearTo}\u2069`} />
+                        <Pill
+                            text={yearFrom === yearTo ? String(yearFrom) : isolateLeftToRight(`${yearFrom}–${yearTo}`)}
+                        />
                         {!isInUse && <Pill tone="warning" text={t('feed.notMyBrand')} />}
                     </Row>
                 </Column>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatPrice } from '@contract/format';
 import type { ListingPage } from '@contract/records/listing';
+import { unbroken } from '@contract/text';
 import { space } from '@contract/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { AppText } from '../common/AppText';
@@ -12,7 +13,9 @@ export function ResultsSummary({ pages }: { pages: ListingPage[] }): ReactNode {
     const { t, language } = useLanguage();
     const prices = pages.flatMap(({ items }) => items.map(({ price }) => price));
     if (prices.length === 0) return null;
-    const [low, high] = [Math.min(...prices), Math.max(...prices)].map((price) => formatPrice(price, language));
+    const [low, high] = [Math.min(...prices), Math.max(...prices)].map((price) =>
+        unbroken(formatPrice(price, language))
+    );
     const counted = t(pages.at(-1)?.nextCursor ? 'listings.newest' : 'listings.found', { count: prices.length });
     return (
         <Column gap="sm" style={{ paddingHorizontal: space.md, paddingVertical: space.xs }}>

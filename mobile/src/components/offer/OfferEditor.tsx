@@ -18,7 +18,7 @@ import { PriceField } from './PriceField';
 import { PriceGuideCard } from './PriceGuideCard';
 import { ConditionField, WarrantyField } from './TermsFields';
 
-interface OfferEditorProps extends Pick<OfferSubject, 'offer' | 'obstacle'> {
+interface OfferEditorProps extends Pick<OfferSubject, 'thumbnailUrl' | 'offer' | 'obstacle'> {
     requestId: string;
     part: PartSummary;
 }
@@ -33,7 +33,7 @@ function useHindrance(obstacle: OfferSubject['obstacle']): string | undefined {
     return isOnline ? undefined : t('offers.offline');
 }
 
-export function OfferEditor({ requestId, part, offer, obstacle }: OfferEditorProps): ReactNode {
+export function OfferEditor({ requestId, part, thumbnailUrl, offer, obstacle }: OfferEditorProps): ReactNode {
     const { t } = useLanguage();
     const draft = useOfferDraft(requestId, offer);
     const guide = usePriceGuide(requestId);
@@ -58,7 +58,7 @@ export function OfferEditor({ requestId, part, offer, obstacle }: OfferEditorPro
     );
     return (
         <ScrollBody footer={footer}>
-            <PartLine part={part} />
+            <PartLine part={part} thumbnailUrl={thumbnailUrl} />
             {draft.isRestored && (
                 <Notice icon="create-outline" text={t('offers.restored')}>
                     <Button

@@ -40,7 +40,6 @@ export function MyOffersScreen(): ReactNode {
     );
     return (
         <TabScreen title={t('common.tabs.offers')} syncedAt={offers.dataUpdatedAt}>
-            {counts && <StatusChips counts={counts} chosen={status} onChoose={setStatus} />}
             <PagedList
                 key={status}
                 query={offers}
@@ -48,6 +47,7 @@ export function MyOffersScreen(): ReactNode {
                 extraData={now}
                 renderItem={(offer) => <OfferCard offer={offer} now={now} />}
                 empty={empty}
+                ListHeaderComponent={counts && <StatusChips counts={counts} chosen={status} onChoose={setStatus} />}
                 onRefresh={refresh}
                 maintainVisibleContentPosition={{ disabled: true }}
             />
