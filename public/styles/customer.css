@@ -22,10 +22,11 @@
 .entry .drawing {
     background: var(--brand-tint);
 }
-.one-line {
+.two-lines {
+    display: -webkit-box;
     overflow: hidden;
-    text-overflow: ellipsis;
-    white-space: nowrap;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
 }
 .count {
     min-width: 24px;

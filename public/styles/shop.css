@@ -157,6 +157,7 @@
 }
 .detail h1 span {
     display: block;
+    margin-top: var(--space-sm);
     color: var(--text-secondary);
     font-size: var(--type-lead);
     font-weight: 400;

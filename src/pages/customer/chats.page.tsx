@@ -33,7 +33,7 @@ function ChatEntry({ conversation }: { conversation: Conversation }): VNode {
                     <bdi>{part.partName}</bdi> · <CarName part={part} /> · {formatAge(lastMessageAt, language)}
                 </p>
                 {lastMessage && (
-                    <p class="secondary one-line">
+                    <p class="secondary two-lines">
                         <bdi>{previewOf(lastMessage, language)}</bdi>
                     </p>
                 )}

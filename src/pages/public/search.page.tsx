@@ -2,6 +2,7 @@ import type { VNode } from 'preact';
 import { formatPrice } from '@contract/format';
 import type { Bilingual } from '@contract/language';
 import type { ListingPage } from '@contract/records/listing';
+import { unbroken } from '@contract/text';
 import { inLanguage, withQuery } from '../addresses';
 import { Layout } from '../components/layout';
 import { EmptyState, Notice, Pager } from '../components/pieces';
@@ -47,7 +48,7 @@ function Results({ search, found }: { search: Search; found: ListingPage }): VNo
                 </Notice>
             ))}
             {search.q && lowest < highest && (
-                <p class="muted">{`${words.pricesHere} ${formatPrice(lowest, language)} – ${formatPrice(highest, language)}`}</p>
+                <p class="muted">{`${words.pricesHere} ${unbroken(`${formatPrice(lowest, language)} – ${formatPrice(highest, language)}`)}`}</p>
             )}
             {found.items.length > 0 ? (
                 <>
