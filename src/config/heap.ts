@@ -1,6 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 
-const GROWTH_PERCENT = 30;
+const GROWTH_PERCENT = 20;
 
 /**
  * On a machine with much memory, V8 lets the heap reach four times what is in use before it collects. This makes it

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createClient, type RedisClientType } from '@redis/client';
+import type { RedisClientType } from '@redis/client';
 import type { Log } from '../config/log';
 
 /** Redis holds nothing that must last, so its absence fails no call: each user of it has a way to do without. */
@@ -15,7 +15,9 @@ const ANSWER_MS = 1000;
 const REST_AFTER_FAILURE_MS = 3000;
 const FIRST_CONNECTION_MS = 3000;
 
-function clientFor(url: string): RedisClientType {
+async function clientFor(url: string): Promise<RedisClientType> {
+    // Loaded here so that a lone server does not hold it in memory.
+    const { createClient } = await import('@redis/client');
     const { protocol, pathname } = new URL(url);
     // With the pings, a silent socket means a dead link, which TCP alone would take minutes to notice.
     const socket = { socketTimeout: 10_000, reconnectStrategy: () => 500 };
@@ -26,7 +28,7 @@ function clientFor(url: string): RedisClientType {
 
 /** Resolves even if Redis is away, and keeps trying. */
 export async function connectRedis(url: string, log: Log): Promise<Redis> {
-    const clients = [clientFor(url), clientFor(url)] as const;
+    const clients = await Promise.all([clientFor(url), clientFor(url)]);
     const [commands, subscriptions] = clients;
     const isConnected = (): boolean => commands.isReady && subscriptions.isReady;
     let restingUntil = 0;

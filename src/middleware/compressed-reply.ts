@@ -5,7 +5,8 @@ import type { Request, Response } from 'express';
 const SMALLEST_WORTH_IT = 1024;
 // Under this length, handing the work to another thread costs more than doing it.
 const SHORTEST_FOR_A_THREAD = 16_000;
-const QUICK = { level: 3 };
+// Half of zlib's usual working memory and output buffer, which is plenty for replies of this size.
+const QUICK = { level: 3, windowBits: 14, memLevel: 7, chunkSize: 8192 };
 const gzipAside = promisify(gzip);
 
 /** For a reply that holds no secret, since its length could leak one. */

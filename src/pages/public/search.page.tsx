@@ -36,6 +36,7 @@ function Results({ search, found }: { search: Search; found: ListingPage }): VNo
     const words = shopWords[language];
     const prices = found.items.map(({ price }) => price);
     const [lowest, highest] = [Math.min(...prices), Math.max(...prices)];
+    const range = [lowest, highest].map((price) => unbroken(formatPrice(price, language)));
     return (
         <>
             {found.corrections.map(({ typed, used }) => (
@@ -47,9 +48,7 @@ function Results({ search, found }: { search: Search; found: ListingPage }): VNo
                     {words.insteadOf} <bdi>{typed}</bdi>
                 </Notice>
             ))}
-            {search.q && lowest < highest && (
-                <p class="muted">{`${words.pricesHere} ${unbroken(`${formatPrice(lowest, language)} – ${formatPrice(highest, language)}`)}`}</p>
-            )}
+            {search.q && lowest < highest && <p class="muted">{`${words.pricesHere} ${range.join(' – ')}`}</p>}
             {found.items.length > 0 ? (
                 <>
                     <h2 class="unseen">{words.latest}</h2>
