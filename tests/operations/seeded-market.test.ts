@@ -1,5 +1,6 @@
 import { fillMarket } from '../bench/fill-market';
 import { clientOf, succeeded } from '../support/client';
+import { everyItem } from '../support/deal';
 import { idsOf as idsIn, wholeFeed } from '../support/feed';
 import { newMerchant } from '../support/market';
 import { describeWith } from '../support/needs';
@@ -49,6 +50,14 @@ describeWith('initdb')('a seeded market', () => {
             );
         }
     );
+
+    test('a search with only a few matches is paged through in full', async () => {
+        const wanted = await idsOf(`
+            select id from live_listings where brand_id = 'kia' and year = 2003
+            order by created_at desc, id desc`);
+        expect(wanted.length).toBeGreaterThan(1);
+        expect(idsIn(await everyItem(visitor, '/listings?q=kia+2003', 1))).toEqual(wanted);
+    });
 
     test('a search of the feed, page by page, gives what reading every request would', async () => {
         const merchant = await newMerchant(server, { brandIds: ['toyota', 'kia'] });
