@@ -18,7 +18,7 @@ export const requestInput = z.object({
     clientId: clientId.optional()
 });
 
-export const feedQuery = z.object({
+const feedQuery = z.object({
     brandId: filter(brandId),
     unpriced: flag,
     halves: flag,

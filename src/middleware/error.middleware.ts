@@ -4,7 +4,7 @@ import type { Context } from '../services/context';
 import { asRefusal } from '../services/failure';
 import type { Refusal } from '../services/refusal';
 
-export function replyLanguage(request: Request): Language {
+function replyLanguage(request: Request): Language {
     return request.acceptsLanguages('en', 'ar') === 'ar' ? 'ar' : 'en';
 }
 

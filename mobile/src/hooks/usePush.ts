@@ -25,7 +25,7 @@ if (pushGateway === localPushGateway) {
     });
 }
 
-export function openPush({ opens, requestId, offerId, conversationId }: PushContent['data']): void {
+function openPush({ opens, requestId, offerId, conversationId }: PushContent['data']): void {
     if (opens === 'thread' && conversationId) navigationRef.navigate('Thread', { conversationId });
     else if (opens === 'offer' && offerId) navigationRef.navigate('OfferDetail', { offerId });
     else if (opens === 'request' && requestId) navigationRef.navigate('RequestDetail', { requestId });

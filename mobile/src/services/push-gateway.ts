@@ -20,7 +20,7 @@ export const localPushGateway: PushGateway = {
 };
 
 /** The operator's relay sends to the device's own token, which reaches a closed app too. */
-export const devicePushGateway: PushGateway = {
+const devicePushGateway: PushGateway = {
     register: async () => ((await notifications.isAllowed()) ? notifications.deviceToken() : null),
     onReceive: notifications.onArrival
 };
