@@ -31,6 +31,7 @@ export function useComposer(conversationId: string): Composer {
         setTyped('');
     };
     const picker = usePhotoPicker({
+        place: `thread:${conversationId}`,
         room: limits.photosPerRecord,
         onKept: (photoId) => void queueMessage({ conversationId, body: null, photoId })
     });

@@ -62,6 +62,7 @@ export function useOfferDraft(requestId: string, offer: Offer | undefined): Offe
         if (isKept) discardKeptPhoto(id);
     };
     const picker = usePhotoPicker({
+        place: `offer:${requestId}`,
         room: limits.photosPerRecord - list.length,
         before: async () => draftOf(requestId) && save(),
         onKept: (id) => {

@@ -1,5 +1,4 @@
 import type { VNode } from 'preact';
-
 import { cities, cityLabel } from '@contract/cities';
 import type { ListingQuery } from '@contract/endpoints/listing';
 import { conditionLabels } from '@contract/format';
