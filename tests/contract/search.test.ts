@@ -14,7 +14,7 @@ let server, customer, merchant;
 beforeAll(async () => {
     server = await startServer();
     customer = await signIn(server);
-    merchant = await newMerchant(server, { brandIds: [...new Set(cases.map(([brand]) => brand.toLowerCase()))] });
+    merchant = await newMerchant(server);
 });
 afterAll(() => server.stop());
 
@@ -23,8 +23,11 @@ const search = (q, more = '', caller = clientOf(server)) =>
     succeeded(caller.get(`/listings?limit=50&q=${encodeURIComponent(q)}${more}`));
 const finds = async (q, { id }, more = '') => (await search(q, more)).items.some((item) => item.id === id);
 
+const sellers = {};
 test.each(cases)('%s %s %s, searched as "%s", matches: %s', async (brand, model, partName, q, matches) => {
-    expect(await finds(q, await list({ brandId: brand.toLowerCase(), model, partName }))).toBe(matches === '1');
+    const brandId = brand.toLowerCase();
+    const seller = (sellers[brandId] ??= await newMerchant(server, { brandIds: [brandId] }));
+    expect(await finds(q, await list({ brandId, model, partName }, seller))).toBe(matches === '1');
 });
 
 test('a word is corrected, and it is said, unless a live listing holds it', async () => {
@@ -50,9 +53,13 @@ test('filters, a change of city, suspension and expiry show on the next read', a
     expect(await finds('mirror', offer)).toBe(false);
 });
 
-test.each(["'):* | !", '\\', '%', '<b>', '&', 'constructor 5'])('%s stays text', async (q) => {
-    expect((await search(q)).items.length).toBeLessThan(cases.length);
-});
+test.each(["'):* | !", '\\', '%', '<script>', '&', 'constructor 5', 'mirror | zzzzzz', '!zzzzzz'])(
+    '%s stays text, and finds nothing',
+    async (q) => {
+        await list({});
+        expect((await search(q)).items).toEqual([]);
+    }
+);
 
 test('no public reply holds a private value', async () => {
     const request = await postRequest(customer, {

@@ -31,34 +31,42 @@ function readWord({ tokens, terms, isKnown }: Word, fits: (term: Term) => boolea
     return { terms: [correction && isLong ? correction.term : term], lexemes: [term.lexeme] };
 }
 
-/** A part that only says what another belongs to is not itself on offer: neither is the engine in "engine mount". */
-function lexemesOf({ term, words }: Mention, isOnOffer: boolean): string[] {
-    const inside = [...words, ...term.related].filter((word) => word !== term);
-    return [
-        ...[term, ...term.broader].map((kind) =>
-            isOnOffer || kind.role !== 'part' ? kind.lexeme : contextLexeme(kind)
-        ),
-        ...inside.map((word) => (word.role === 'part' ? contextLexeme(word) : word.lexeme))
-    ];
+/** A thing that only says what another belongs to is not itself on offer: neither is the engine in "engine mount". */
+function lexemesOf({ term, words, kind = term }: Mention, isOnOffer: boolean): string[] {
+    const kinds = [term, kind, ...term.broader];
+    return [...kinds, ...words, ...term.related].map((word) =>
+        !isThing(word) || (isOnOffer && kinds.includes(word)) ? word.lexeme : contextLexeme(word)
+    );
 }
 
 function clauseLexemes(mentions: Mention[], headIsLast: boolean): string[] {
     const fromHead = headIsLast ? mentions.toReversed() : mentions;
-    const head = fromHead.find(({ term }) => isThing(term));
-    const isPiece = head?.words.some(({ role }) => role === 'component') ?? false;
-    return fromHead.flatMap((mention) => {
-        const { alone } = mention.term;
-        const meant = !head && alone ? lexemesOf({ term: alone, words: [] }, true) : [];
-        return [...lexemesOf(mention, mention === head || !isPiece), ...meant];
-    });
+    const things = fromHead.filter(({ term }) => isThing(term));
+    const [head, owner] = things;
+    if (!head) {
+        const meant = mentions.flatMap(({ term: { alone } }) => (alone ? [{ term: alone, words: [] }] : []));
+        return [...mentions, ...meant].flatMap((mention) => lexemesOf(mention, true));
+    }
+    // Two parts side by side are one thing, as مساعد كبوت is. More than two, or two with words between, are a list.
+    const isPair = things.length === 2 && fromHead[fromHead.indexOf(head) + 1] === owner;
+    const isPiece = isPair || head.words.some(({ role }) => role === 'component');
+    const sharesHead = ({ words }: Mention): boolean => words.some((word) => head.words.includes(word));
+    return mentions.flatMap((mention) => lexemesOf(mention, !isPiece || sharesHead(mention)));
+}
+
+/** Arabic names the thing first (أكرة باب), English last (door handle), unless it says "handle for door". */
+function namesHeadLast(words: (Description & Pick<Word, 'tokens'>)[]): boolean {
+    const namesThing = ({ terms }: Description): boolean => terms.some(isThing);
+    return words
+        .slice(words.findIndex(namesThing), words.findLastIndex(namesThing) + 1)
+        .flatMap(({ tokens }) => tokens)
+        .every((token) => (isLatin(token) || isNumber(token)) && token !== 'for' && token !== 'of');
 }
 
 function describe(text: string, fits: (term: Term) => boolean): Description {
-    const tokens = tokensOf(withoutContacts(text));
-    const words = wordsOf(tokens).map((word) => readWord(word, fits));
+    const words = wordsOf(tokensOf(withoutContacts(text))).map((word) => ({ ...word, ...readWord(word, fits) }));
     const clauses = mentionsOf(words.flatMap(({ terms }) => terms));
-    // Arabic names the thing first (أكرة باب), English last (door handle).
-    const headIsLast = tokens.every((token) => isLatin(token) || isNumber(token));
+    const headIsLast = namesHeadLast(words);
     return {
         terms: clauses.flat().map(({ term }) => term),
         lexemes: [

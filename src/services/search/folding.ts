@@ -17,7 +17,8 @@ const SAME_LETTER: Record<string, string> = {
 };
 const VARIANT_LETTERS = new RegExp(`[${Object.keys(SAME_LETTER).join('')}]`, 'g');
 const LITRES = /(?<![\d.])(\d)[.٫](\d)(?:l\b|(?![\d.]))/g;
-const LIST_MARKS = /[+&,،;؛]/g;
+// A slash or a dash lists things too, but not inside a short name such as A/C or X-Trail.
+const LIST_MARKS = /[+&,،;؛]| [/–-] |(?<=\p{L}{3})\/(?=\p{L}{3})/gu;
 const TOKEN = /\d+|[a-z]+|[^\P{L}a-z]+/gu;
 
 // An article, alone or behind a preposition or "and". The longest comes first.

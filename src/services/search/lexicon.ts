@@ -1,4 +1,4 @@
-import { baseFormsOf, isNumber, keyOf, stemsOf, tokensOf } from './folding';
+import { baseFormsOf, isLatin, isNumber, keyOf, stemsOf, tokensOf } from './folding';
 import { isCar, plainTerm, type Role, type Section, type Term } from './term';
 import * as vocabulary from './vocabulary';
 import type { Names } from './vocabulary/shapes';
@@ -7,6 +7,8 @@ import type { Names } from './vocabulary/shapes';
 export interface Phrase {
     term: Term;
     words: Term[];
+    /** The word that says what kind of thing it is: a window switch is a switch, and no window. */
+    kind?: Term;
     /** Of two phrases that want the same word, the lower rank gets it. */
     rank: number;
 }
@@ -83,10 +85,18 @@ function relateCarWords(car: Term, names: string[]): void {
 function addPhrases(term: Term, names: string[]): void {
     for (const name of names.filter((one) => one.includes(' '))) {
         const words = [...new Set(name.split(' ').map(wordOf))];
+        const head = words.at(isLatin(keyOf(name)) ? -1 : 0);
+        const kind = head?.role === 'component' ? head : undefined;
         if (name === term.name) term.related.push(...words.filter((word) => word !== term));
+        if (name === term.name && kind) term.broader.push(kind);
         // The longest wins; then one that needs no position; then one that is more than another name for its own word.
         const placed = words.some(({ role }) => role === 'position');
-        const phrase = { term, words, rank: -4 * words.length + (placed ? 2 : 0) + (words.includes(term) ? 1 : 0) };
+        const phrase = {
+            term,
+            words,
+            kind,
+            rank: -4 * words.length + (placed ? 2 : 0) + (words.includes(term) ? 1 : 0)
+        };
         const anchor = words.find(({ role }) => role !== 'position') ?? term;
         phrasesByWord.set(anchor, [...(phrasesByWord.get(anchor) ?? []), phrase]);
     }

@@ -1,11 +1,8 @@
-import { phrasesByWord, termNamed } from './lexicon';
+import { phrasesByWord, termNamed, type Phrase } from './lexicon';
 import { isThing, type Term } from './term';
 
 /** One thing that a text says, and the words that say it. */
-export interface Mention {
-    term: Term;
-    words: Term[];
-}
+export type Mention = Omit<Phrase, 'rank'>;
 
 const [and, without] = [termNamed('and'), termNamed('without')];
 
@@ -42,7 +39,7 @@ function mentionsIn(clause: Term[]): Mention[] {
             words.length === phrase.words.length &&
             words.every((word) => word.role === 'position' || phrase.words.includes(word)) &&
             phrase.words.every((word) => word.role === 'position' || words.includes(word));
-        if (rivals.every(differOnlyByPosition)) mentions.push(phrase);
+        if (rivals.every((rival) => rival.term !== phrase.term && differOnlyByPosition(rival))) mentions.push(phrase);
     }
     const loose = present.filter((word) => !mentions.some(({ words }) => words.includes(word)));
     const placeOf = ({ words }: Mention): number => Math.min(...words.map((word) => present.indexOf(word)));

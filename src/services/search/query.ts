@@ -35,14 +35,12 @@ function wordQuery({ lexeme }: Term): string {
     return lexeme.endsWith(UNFINISHED) ? quoted(lexeme.slice(0, -UNFINISHED.length)) + UNFINISHED : quoted(lexeme);
 }
 
-/** What one reading requires. Beside another thing, a part may be what that thing belongs to. */
+/** What one reading requires. Of several things, any may be what another belongs to. */
 function requirementsOf(reading: Term[]): string[] {
     const terms = mentionsOf(reading).flatMap((mentions) => mentions.map(({ term }) => term));
     const hasSeveralThings = terms.filter(isThing).length > 1;
     return terms.map((term) =>
-        term.role === 'part' && hasSeveralThings
-            ? `(${wordQuery(term)}|${quoted(contextLexeme(term))})`
-            : wordQuery(term)
+        isThing(term) && hasSeveralThings ? `(${wordQuery(term)}|${quoted(contextLexeme(term))})` : wordQuery(term)
     );
 }
 
@@ -91,7 +89,8 @@ export function compileSearch(text: string | null, standing: readonly string[] =
         const isUnfinished = word === last && isOpen;
         if (!term || (word.isKnown && !(isUnfinished && term.role === 'plain'))) return word.terms;
         const literal = isUnfinished ? plainTerm(term.lexeme + UNFINISHED) : term;
-        if (word.isKnown || (isUnfinished && endings.length > 0)) return [literal];
+        if (word.isKnown) return [term, literal];
+        if (isUnfinished && endings.length > 0) return [literal];
 
         const token = word.tokens.join('');
         const typed = asWritten(text, token);

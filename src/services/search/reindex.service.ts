@@ -7,7 +7,7 @@ import { modelKeyOf, searchVectorOf, sectionOfPart } from './search.service';
 import * as vocabulary from './vocabulary';
 
 /** Raise it with any change to how text is folded or read. A new vocabulary or contact pattern is noticed by itself. */
-const RULES_VERSION = 1;
+const RULES_VERSION = 2;
 const BATCH = 500;
 const edition = createHash('sha256')
     .update(JSON.stringify([RULES_VERSION, vocabulary, CONTACT_PATTERN]))

@@ -33,7 +33,7 @@ export function isThing({ role }: Term): boolean {
     return role === 'part' || role === 'component';
 }
 
-/** A part that is only named to say what another belongs to, as the engine in "engine mount". */
+/** A thing that is only named to say what another belongs to, as the engine in "engine mount". */
 export function contextLexeme({ lexeme }: Term): string {
     return `~${lexeme.slice(1)}`;
 }

@@ -94,7 +94,7 @@ export const frontParts: Names = {
     'brake booster': 'سيرفو, سرفو, سيرفو فرامل, باكم, servo, booster, brake servo',
     'ABS pump': 'جهاز abs, وحدة abs, abs module',
     subframe: 'قنطرة, كمرة, كمر, crossmember',
-    bonnet: 'كبوت, كابوت, كبود, كبابيت, hood, kaboot',
+    bonnet: 'كبوت, كابوت, كبود, كبابيت, غطاء-محرك, hood, kaboot',
     'nose cut': 'بوز, نوز, نوز كت, nose',
     headlight: 'فانوس أمامي, headlamp, head light',
     'fog light': 'فانوس شبورة, foglight, foglamp',

@@ -40,6 +40,11 @@ export const components: Names = {
     screen: 'شاشة, display, monitor',
     grille: 'شبكة, شبك, grill',
     tensioner: 'شداد',
+    bolt: 'مسمار, مسامير, برغي, جاويط, screw, stud',
+    nut: 'صامولة, صمولة, صواميل',
+    clip: 'كلبس, كليبس, كلبسات, أفيز, قفيز, clamp',
+    connector: 'فيشة, فيش, سوكت, socket',
+    oil: 'زيت, زيوت',
     disc: 'طارة, قرص, أقراص, ديسك, دسك, disk, rotor'
 };
 
@@ -47,7 +52,6 @@ export const components: Names = {
 export const systems: Names = {
     fuel: 'بنزين, وقود, petrol, gasoline, gas',
     diesel: 'ديزل, سولار',
-    oil: 'زيت, زيوت',
     water: 'مياه, مية, ماء, مايه, مياة, تبريد, coolant, cooling',
     air: 'هواء, هوا',
     AC: 'تكييف, تكيف, مكيف, air-conditioning, air-conditioner, air-con, air-condition',
