@@ -1,5 +1,5 @@
+import { plainText } from './input/reading';
 import { nameIn, type Language } from './language';
-import { foldDigits } from './text';
 
 export interface City {
     id: string;
@@ -74,12 +74,7 @@ export const cities: readonly City[] = [
 
 /** Drops the differences in spelling that people make when they type a name from a list. */
 export function looseSpelling(name: string): string {
-    return foldDigits(name)
-        .toLowerCase()
-        .replace(/[أإآ]/g, 'ا')
-        .replace(/ة/g, 'ه')
-        .replace(/ى/g, 'ي')
-        .replace(/^ال|[\u064b-\u0652]|[\s\u0640-]/g, '');
+    return plainText(name).replace(/^ال|[ -]/g, '');
 }
 
 const cityById = new Map(cities.map((city) => [city.id, city]));

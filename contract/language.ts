@@ -1,8 +1,9 @@
 export const languages = ['ar', 'en'] as const;
 export type Language = (typeof languages)[number];
 export type Bilingual = Record<Language, string>;
+export type Direction = 'ltr' | 'rtl';
 
-export function directionOf(language: Language): 'rtl' | 'ltr' {
+export function directionOf(language: Language): Direction {
     return language === 'ar' ? 'rtl' : 'ltr';
 }
 

@@ -28,6 +28,11 @@ export function isolateLeftToRight(text: string): string {
     return `\u2066${text}\u2069`;
 }
 
+/** Keeps what a user wrote, in either script, from reordering the words around it. */
+export function isolate(text: string): string {
+    return `\u2068${text}\u2069`;
+}
+
 /** Keeps a short phrase, such as a price and its currency, on one line. */
 export function unbroken(text: string): string {
     return text.replaceAll(' ', '\u00a0');

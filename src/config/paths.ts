@@ -6,5 +6,6 @@ const packageRoot = join(import.meta.dirname, '..');
 export const paths = {
     migrations: join(packageRoot, 'migrations'),
     publicFiles: join(packageRoot, 'public'),
+    siteScripts: join(packageRoot, 'dist', 'site'),
     webApp: join(packageRoot, 'dist', 'app')
 };

@@ -1,12 +1,12 @@
+import { DAY, HOUR, MINUTE } from '@contract/durations';
 import type { Language } from '@contract/language';
 
 const LOCALES: Record<Language, string> = { ar: 'ar-EG-u-nu-latn', en: 'en-GB' };
-const MINUTE = 60_000;
 const UNITS = [
-    ['year', 365 * 24 * 60 * MINUTE],
-    ['month', 30 * 24 * 60 * MINUTE],
-    ['day', 24 * 60 * MINUTE],
-    ['hour', 60 * MINUTE],
+    ['year', 365 * DAY],
+    ['month', 30 * DAY],
+    ['day', DAY],
+    ['hour', HOUR],
     ['minute', MINUTE]
 ] as const;
 

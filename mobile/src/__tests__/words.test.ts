@@ -1,8 +1,9 @@
+import { DAY } from '@contract/durations';
 import { i18n, resources } from '../i18n';
 import { noteServerDate, serverNow } from '../utils/clock';
 import { newId } from '../utils/new-id';
 import { maskPhone } from '../utils/phone-mask';
-import { DAY, formatAge } from '../utils/time';
+import { formatAge } from '../utils/time';
 
 const flatten = (words, prefix = '') =>
     Object.entries(words).flatMap(([key, value]) =>

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { DAY } from '@contract/durations';
 import { nameIn } from '@contract/language';
 import type { Brand, PartSummary } from '@contract/records/common';
+import { isolate } from '@contract/text';
 import { callApi } from '../services/api';
-import { DAY } from '../utils/time';
 import { useLanguage } from './useLanguage';
 
 export function useBrands(): UseQueryResult<Brand[]> {
@@ -26,5 +27,5 @@ export function useBrandName(): (brandId: string) => string {
 /** "Toyota Corolla 2015". The model is isolated, or one in the other script would pull the year to its wrong side. */
 export function useCarName(): (car: Omit<PartSummary, 'partName'>) => string {
     const brandName = useBrandName();
-    return ({ brandId, model, year }) => `${brandName(brandId)} \u2068${model}\u2069 ${year}`;
+    return ({ brandId, model, year }) => `${brandName(brandId)} ${isolate(model)} ${year}`;
 }

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { callApi } from '../services/api';
+import { byCursor } from '../services/cached-pages';
 import { feedKey } from '../services/feed-cache';
 import { queryClient } from '../services/query-cache';
 import { cardsOf, onePage, passes, type FeedFilters, type FeedPages } from '../utils/feed-pages';
@@ -15,10 +16,9 @@ function sketchOf(filters: FeedFilters): FeedPages | undefined {
 export function useFeedQuery(filters: FeedFilters): UseInfiniteQueryResult<FeedPages> {
     const isPassing = Boolean(filters.q || filters.skipped);
     return useInfiniteQuery({
+        ...byCursor,
         queryKey: feedKey(filters),
         queryFn: ({ pageParam, signal }) => callApi('readFeed', { input: { ...filters, cursor: pageParam }, signal }),
-        initialPageParam: undefined as string | undefined,
-        getNextPageParam: ({ nextCursor }) => nextCursor,
         placeholderData: () => sketchOf(filters),
         refetchOnMount: false,
         refetchOnReconnect: false,

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { directionOf, type Language } from '@contract/language';
+import { directionOf, type Direction, type Language } from '@contract/language';
 import { useLanguageStore } from '../stores/language.store';
-import type { Direction } from '../utils/direction';
 
 export function useLanguage(): { t: TFunction; language: Language; direction: Direction } {
     const { t } = useTranslation();

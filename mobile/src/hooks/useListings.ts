@@ -10,6 +10,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 import type { ListingPage, PublicListing } from '@contract/records/listing';
 import type { Condition } from '@contract/records/offer';
 import { callApi } from '../services/api';
+import { byCursor, changeListed } from '../services/cached-pages';
 import { queryClient } from '../services/query-cache';
 import { isApiError } from '../utils/api-error';
 import { useOnline } from './useOnline';
@@ -43,11 +44,10 @@ export function useListingSearch(filters: ListingFilters): ListingSearch {
     const isOnline = useOnline();
     const queryKey = [...everySearch.queryKey, filters];
     const query = useInfiniteQuery({
+        ...byCursor,
         queryKey,
         queryFn: ({ pageParam, signal }) =>
             callApi('searchListings', { input: { ...filters, cursor: pageParam }, signal }),
-        initialPageParam: undefined as string | undefined,
-        getNextPageParam: ({ nextCursor }) => nextCursor,
         // Offline, the last results would pass for this search's.
         placeholderData: (previous) => (isOnline ? previous : undefined),
         staleTime: 'static',
@@ -68,17 +68,6 @@ export function useListingSearch(filters: ListingFilters): ListingSearch {
     return { query, refresh, listings: useMemo(() => listingsOf(query.data), [query.data]) };
 }
 
-function dropListing(id: string): void {
-    const without = (page: ListingPage): ListingPage => ({
-        ...page,
-        items: page.items.filter((item) => item.id !== id)
-    });
-    queryClient.setQueriesData<ListingPages>(
-        everySearch,
-        (results) => results && { ...results, pages: results.pages.map(without) }
-    );
-}
-
 /** Opens with what the list knew, and asks the server whether it still stands. Null once it is hidden. */
 export function useListing(id: string): UseQueryResult<MarkedListing | null> {
     const known = queryClient
@@ -92,7 +81,7 @@ export function useListing(id: string): UseQueryResult<MarkedListing | null> {
                 return { ...(await callApi('readListing', { id, signal })), isMine: known?.isMine ?? false };
             } catch (error) {
                 if (!isApiError(error, 'not_found')) throw error;
-                dropListing(id);
+                changeListed<PublicListing>(everySearch.queryKey, (items) => items.filter((item) => item.id !== id));
                 return null;
             }
         },

@@ -1,6 +1,7 @@
 import { formatPrice } from '@contract/format';
 import { offerMoves } from '@contract/offer-moves';
 import type { Offer } from '@contract/records/offer';
+import { isolate } from '@contract/text';
 import { callApi } from '../services/api';
 import { noteOffer } from '../services/offer-cache';
 import { askToConfirm, showToast } from '../stores/overlay.store';
@@ -22,7 +23,7 @@ export function useOfferMove({ id, price, part }: Offer, { action, to }: StatusM
     return useAction(async () => {
         const isConfirmed = await askToConfirm({
             title: t(`offers.${action}.title`),
-            hint: `\u2068${part.partName}\u2069 · ${formatPrice(price, language)}\n${t(`offers.${action}.hint`)}`,
+            hint: `${isolate(part.partName)} · ${formatPrice(price, language)}\n${t(`offers.${action}.hint`)}`,
             confirmLabel: t(`offers.${action}.confirm`),
             destructive: action !== 'markSold'
         });

@@ -9,7 +9,7 @@ import { showToast } from '../stores/overlay.store';
 import { useShop } from './useAccount';
 import { useAction, type Action } from './useAction';
 import { useLanguage } from './useLanguage';
-import { useShopSaver } from './useShopForm';
+import { useShopSaver } from './useShopSaver';
 
 function isOnScreen({ opens, conversationId }: PushContent['data']): boolean {
     const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;

@@ -40,8 +40,6 @@ export const account = {
         suspendedHint:
             'You can read your chats, but not price or send messages. Your parts are hidden from the public.',
         status: { pending: 'Waiting for approval', approved: 'Approved', suspended: 'Suspended' },
-        halves: 'My halves',
-        skipped: 'Skipped requests',
         notifications: 'Notifications',
         notificationsRefused: "Notifications are blocked. Allow them in your phone's settings.",
         language: 'Language',
@@ -95,8 +93,6 @@ export const account = {
         suspendedTitle: 'محلك موقوف',
         suspendedHint: 'تقدر تقرا محادثاتك، بس ما تقدرش تسعّر أو تبعت رسايل. قطعك مش ظاهرة في السوق.',
         status: { pending: 'مستني الموافقة', approved: 'شغّال', suspended: 'موقوف' },
-        halves: 'الأنصاص اللي عندي',
-        skipped: 'طلبات مش عندي',
         notifications: 'الإشعارات',
         notificationsRefused: 'الإشعارات مقفولة. افتحها من إعدادات الموبايل.',
         language: 'اللغة',

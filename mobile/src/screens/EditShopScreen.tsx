@@ -1,12 +1,13 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Screen } from '../components/common/Screen';
 import { ShopEditor } from '../components/shop/ShopEditor';
 import { useShop } from '../hooks/useAccount';
 import { useLanguage } from '../hooks/useLanguage';
-import { useShopForm, useShopSaver } from '../hooks/useShopForm';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useShopForm } from '../hooks/useShopForm';
+import { useShopSaver } from '../hooks/useShopSaver';
 import type { ScreenProps } from '../navigation/routes';
-import { askToConfirm, showToast } from '../stores/overlay.store';
+import { showToast } from '../stores/overlay.store';
 
 export function EditShopScreen({ navigation }: ScreenProps<'EditShop'>): ReactNode {
     const { t } = useLanguage();
@@ -14,13 +15,10 @@ export function EditShopScreen({ navigation }: ScreenProps<'EditShop'>): ReactNo
     const { edit } = useShopSaver();
     const { isDirty, isSubmitSuccessful } = form.formState;
 
-    usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => {
-        const question = {
-            title: t('account.discardTitle'),
-            hint: t('account.discardHint'),
-            confirmLabel: t('account.discard')
-        };
-        void askToConfirm(question).then((leaves) => leaves && navigation.dispatch(data.action));
+    useLeaveGuard(isDirty && !isSubmitSuccessful, {
+        title: t('account.discardTitle'),
+        hint: t('account.discardHint'),
+        confirmLabel: t('account.discard')
     });
     // After the render that lifts the guard above, or leaving would ask the question.
     useEffect(() => {

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { limits } from '@contract/limits';
 import type { Half } from '@contract/records/account';
@@ -13,11 +12,11 @@ import { HalfForm } from '../components/halves/HalfForm';
 import { useShop } from '../hooks/useAccount';
 import { useAction } from '../hooks/useAction';
 import { useLanguage } from '../hooks/useLanguage';
-import { useShopSaver } from '../hooks/useShopForm';
-import type { ScreenProps } from '../navigation/routes';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useShopSaver } from '../hooks/useShopSaver';
 import { askToConfirm } from '../stores/overlay.store';
 
-export function HalvesScreen({ navigation }: ScreenProps<'Halves'>): ReactNode {
+export function HalvesScreen(): ReactNode {
     const { t } = useLanguage();
     const { halves = [], brandIds = [] } = useShop() ?? {};
     const { edit } = useShopSaver();
@@ -27,10 +26,12 @@ export function HalvesScreen({ navigation }: ScreenProps<'Halves'>): ReactNode {
         const question = { title: t('feed.removeHalfAsk'), confirmLabel: t('feed.remove'), destructive: true };
         if (await askToConfirm(question)) await edit({ halves: halves.filter((_, index) => index !== place) });
     });
-    usePreventRemove(editing !== null, ({ data }) => {
-        const question = { title: t('feed.leaveHalfAsk'), confirmLabel: t('feed.leave'), destructive: true };
-        void askToConfirm(question).then((leaves) => leaves && navigation.dispatch(data.action));
+    useLeaveGuard(editing !== null, {
+        title: t('feed.leaveHalfAsk'),
+        confirmLabel: t('feed.leave'),
+        destructive: true
     });
+
     const save = async (saved: Half): Promise<void> => {
         const changed = halves.map((half, place) => (place === editing ? saved : half));
         await edit({ halves: editing === 'new' ? [saved, ...halves] : changed });

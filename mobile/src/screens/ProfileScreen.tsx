@@ -52,13 +52,13 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode
                     />
                     <SettingLink
                         icon="car-outline"
-                        label={t('account.halves')}
+                        label={t('feed.halves')}
                         onPress={() => navigation.navigate('Halves')}
                     />
                     {shop.status === 'approved' && (
                         <SettingLink
                             icon="eye-off-outline"
-                            label={t('account.skipped')}
+                            label={t('feed.skipped')}
                             onPress={() => navigation.navigate('SkippedRequests')}
                         />
                     )}

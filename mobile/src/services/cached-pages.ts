@@ -25,6 +25,14 @@ export function findListed<Item extends { id: string }>(
         .find(matches);
 }
 
+/** Changes each page of every cached list under the key. */
+export function changeListed<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]): void {
+    queryClient.setQueriesData<Pages<Item>>(
+        { queryKey },
+        (list) => list && { ...list, pages: list.pages.map((page) => ({ ...page, items: change(page.items) })) }
+    );
+}
+
 /** Unlike a bare invalidation, it also starts over a first load, whose reply may be older than the news. */
 export async function readAgain(queryKey: QueryKey): Promise<void> {
     await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });

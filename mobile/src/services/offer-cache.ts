@@ -1,5 +1,5 @@
 import type { Offer, OfferStatus } from '@contract/records/offer';
-import { readAgain, type Pages } from './cached-pages';
+import { changeListed, readAgain } from './cached-pages';
 import { conversationKey, refreshChats } from './chat-cache';
 import { noteMyOffer } from './feed-cache';
 import { queryClient } from './query-cache';
@@ -17,17 +17,7 @@ export function noteOffer(offer: Offer): void {
     if (known && known.updatedAt > offer.updatedAt) return;
     void queryClient.cancelQueries({ queryKey: offerKey(offer.id) });
     queryClient.setQueryData(offerKey(offer.id), offer);
-    queryClient.setQueriesData<Pages<Offer>>(
-        { queryKey: offerListsKey },
-        (list) =>
-            list && {
-                ...list,
-                pages: list.pages.map((page) => ({
-                    ...page,
-                    items: page.items.map((item) => (item.id === offer.id ? offer : item))
-                }))
-            }
-    );
+    changeListed<Offer>(offerListsKey, (items) => items.map((item) => (item.id === offer.id ? offer : item)));
     noteMyOffer(offer);
     refreshChats();
     for (const key of [offerListsKey, offerCountsKey, conversationKey(offer.conversationId)]) void readAgain(key);

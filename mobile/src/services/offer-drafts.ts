@@ -1,7 +1,7 @@
+import { DAY } from '@contract/durations';
 import type { Offer } from '@contract/records/offer';
 import { useDraftStore, type Draft, type DraftPhoto } from '../stores/draft.store';
 import { serverNow } from '../utils/clock';
-import { DAY } from '../utils/time';
 import { discardKeptPhoto, uploadKeptPhoto } from './photo-upload';
 
 // No request stays open this long.

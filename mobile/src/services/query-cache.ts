@@ -5,6 +5,7 @@ import {
     persistQueryClientSubscribe,
     type PersistedClient
 } from '@tanstack/react-query-persist-client';
+import { DAY } from '@contract/durations';
 import { userStorage } from '../stores/user-storage';
 import { isApiError } from '../utils/api-error';
 
@@ -13,7 +14,7 @@ type SavedQuery = DehydratedState['queries'][number];
 const KEPT_PAGES = 5;
 // Android fails to read back a value over 2 MB. At two bytes an Arabic letter, this stays under 1 MB.
 const KEPT_CHARACTERS = 450_000;
-const UNUSED_FOR_MS = 14 * 24 * 3600 * 1000;
+const UNUSED_FOR_MS = 14 * DAY;
 
 declare module '@tanstack/react-query' {
     interface Register {

@@ -1,6 +1,5 @@
 import type { TextStyle, ViewProps } from 'react-native';
-
-export type Direction = 'ltr' | 'rtl';
+import type { Direction } from '@contract/language';
 
 /** Set on a root view rather than through I18nManager, which needs a restart. */
 export function directionProps(direction: Direction): ViewProps {

@@ -1,6 +1,5 @@
 import type { TextStyle, ViewProps } from 'react-native';
-
-export type Direction = 'ltr' | 'rtl';
+import type { Direction } from '@contract/language';
 
 export function directionProps(direction: Direction): ViewProps & { dir: Direction; lang: string } {
     return { dir: direction, lang: direction === 'rtl' ? 'ar' : 'en', style: { flex: 1 } };

@@ -1,8 +1,5 @@
+import { DAY, HOUR, MINUTE } from '@contract/durations';
 import { i18n } from '../i18n';
-
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
 
 function span(milliseconds: number): string {
     if (milliseconds >= DAY) return i18n.t('common.days', { count: Math.floor(milliseconds / DAY) });

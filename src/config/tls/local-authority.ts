@@ -10,9 +10,8 @@ import {
     NameConstraints
 } from '@peculiar/asn1-x509';
 import * as x509 from '@peculiar/x509';
+import { DAY } from '@contract/durations';
 import { PRIVATE_RANGES } from '../addresses';
-
-export const DAY_MS = 86_400_000;
 
 const AUTHORITY_DAYS = 20 * 365;
 const CERTIFICATE_DAYS = 365;
@@ -24,7 +23,7 @@ const newKeys = (): Promise<webcrypto.CryptoKeyPair> =>
 
 /** Starts a day ago, for phones whose clock is behind. */
 function validFor(days: number): { notBefore: Date; notAfter: Date } {
-    return { notBefore: new Date(Date.now() - DAY_MS), notAfter: new Date(Date.now() + days * DAY_MS) };
+    return { notBefore: new Date(Date.now() - DAY), notAfter: new Date(Date.now() + days * DAY) };
 }
 
 /** A key and its certificate share one text, so that they are stored and replaced together. */

@@ -1,10 +1,11 @@
 import { X509Certificate } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { DAY } from '@contract/durations';
 import { lanAddressesOf, OWN_NAMES } from '../addresses';
 import { readOrCreateSecret } from '../secrets';
 import { coversName, type Credentials } from './credentials';
-import { createAuthority, DAY_MS, issueCertificate } from './local-authority';
+import { createAuthority, issueCertificate } from './local-authority';
 
 const RENEW_DAYS_AHEAD = 30;
 
@@ -29,7 +30,7 @@ export async function loadLocalCertificate(dataDir: string, host: string): Promi
             const certificate = new X509Certificate(text);
             return (
                 certificate.verify(authorityCertificate.publicKey) &&
-                Date.parse(certificate.validTo) > Date.now() + RENEW_DAYS_AHEAD * DAY_MS &&
+                Date.parse(certificate.validTo) > Date.now() + RENEW_DAYS_AHEAD * DAY &&
                 names.every((name) => coversName(certificate, name))
             );
         }

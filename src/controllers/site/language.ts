@@ -1,9 +1,10 @@
 import { parse } from 'cookie';
 import type { Request, Response } from 'express';
+import { DAY } from '@contract/durations';
 import { languages, type Language } from '@contract/language';
 
 const COOKIE = 'lang';
-const KEPT_MS = 365 * 24 * 60 * 60 * 1000;
+const KEPT_MS = 365 * DAY;
 
 /** Arabic, unless `?lang=` asks for another now or did so before. */
 export function chooseLanguage(request: Request, response: Response): Language {

@@ -26,8 +26,7 @@ export class Assets {
 
     constructor() {
         const readPublic = (...path: string[]): Buffer => readFileSync(join(paths.publicFiles, ...path));
-        const scripts = join(paths.webApp, '..', 'site');
-        for (const name of readdirSync(scripts)) this.add(name, readFileSync(join(scripts, name)));
+        for (const name of readdirSync(paths.siteScripts)) this.add(name, readFileSync(join(paths.siteScripts, name)));
         for (const name of ['logo.svg', 'hero.svg', 'share.png']) this.add(name, readPublic(name));
         const fontFaces = FONTS.map(({ family, weight, file }) => {
             const url = this.add(file, readPublic('fonts', file));

@@ -1,3 +1,4 @@
+import { takesArabicPlural } from '@contract/format';
 import type { Bilingual } from '@contract/language';
 import type { RequestStatus } from '@contract/records/request';
 import { defineWords } from './define';
@@ -9,16 +10,8 @@ export const requestStatusLabels: Record<RequestStatus, Bilingual> = {
     expired: { en: 'Expired', ar: 'مدته خلصت' }
 };
 
-const arabicPlurals = new Intl.PluralRules('ar');
-
 function offersInArabic(count: number): string {
-    const forms: Partial<Record<Intl.LDMLPluralRule, string>> = {
-        zero: 'مفيش عروض',
-        one: 'عرض واحد',
-        two: 'عرضين',
-        few: `${count} عروض`
-    };
-    return forms[arabicPlurals.select(count)] ?? `${count} عرض`;
+    return ['مفيش عروض', 'عرض واحد', 'عرضين'][count] ?? `${count} ${takesArabicPlural(count) ? 'عروض' : 'عرض'}`;
 }
 
 export const requestWords = defineWords({

@@ -1,15 +1,13 @@
+import { DAY, HOUR, MINUTE } from '@contract/durations';
 import { createCounter, type Counter } from '../../gateways/counter.gateway';
 import type { Redis } from '../../gateways/redis.gateway';
-
-const MINUTE = 60_000;
-const HOUR = 60 * MINUTE;
 
 export const allowances = {
     // For a user.
     reads: { most: 1200, windowMs: MINUTE },
     writes: { most: 600, windowMs: HOUR },
     messages: { most: 120, windowMs: MINUTE },
-    partRequests: { most: 100, windowMs: 24 * HOUR },
+    partRequests: { most: 100, windowMs: DAY },
     // For an address. These are wide, since a carrier puts many users behind one.
     visits: { most: 3000, windowMs: MINUTE },
     codes: { most: 200, windowMs: HOUR }

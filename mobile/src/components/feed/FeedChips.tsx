@@ -5,7 +5,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useFeedChoices, type FeedChoices } from '../../stores/feed.store';
 import type { FeedFilters } from '../../utils/feed-pages';
 import { Chip, ChipRow } from '../common/Chip';
-import { ChoiceChip } from './ChoiceChip';
+import { ChoiceChip } from '../common/ChoiceChip';
 
 const MOST_BRAND_CHIPS = 3;
 

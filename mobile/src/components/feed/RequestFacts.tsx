@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { cityLabel } from '@contract/cities';
+import { DAY } from '@contract/durations';
 import type { FeedItem } from '@contract/records/request';
-import { unbroken } from '@contract/text';
+import { isolate, unbroken } from '@contract/text';
 import { useLanguage } from '../../hooks/useLanguage';
 import { isOpen } from '../../utils/feed-pages';
-import { DAY, formatAge, formatTimeLeft } from '../../utils/time';
+import { formatAge, formatTimeLeft } from '../../utils/time';
 import { AppText, type AppTextProps } from '../common/AppText';
 import { Row } from '../common/Layout';
 import { Pill } from '../common/Pill';
@@ -19,7 +20,7 @@ export function RequestFacts({ request, now, ...text }: FactsProps & AppTextProp
     const { t, language } = useLanguage();
     const count = request.offerCount;
     const facts = [
-        `\u2068${cityLabel(request.city, language)}\u2069`,
+        isolate(cityLabel(request.city, language)),
         formatAge(request.createdAt, now),
         count === 0 ? t('feed.noOffers') : t('feed.offers', { count })
     ];

@@ -10,10 +10,10 @@ import { formatMoment } from '../../utils/time';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/Button';
 import { Card } from '../common/Card';
+import { FactRow } from '../common/FactRow';
 import { Field } from '../common/Field';
 import { Column, Row } from '../common/Layout';
 import { PhotoRow } from '../common/PhotoViewer';
-import { FactRow } from './FactRow';
 
 function VinCard({ vin }: { vin: string }): ReactNode {
     const { t } = useLanguage();

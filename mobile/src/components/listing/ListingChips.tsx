@@ -6,7 +6,7 @@ import { useBrands } from '../../hooks/useBrands';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ListingFilters } from '../../hooks/useListings';
 import { Chip, ChipRow } from '../common/Chip';
-import { ChoiceChip } from '../feed/ChoiceChip';
+import { ChoiceChip } from '../common/ChoiceChip';
 
 const conditionChoices = conditions.map((id) => ({
     id,

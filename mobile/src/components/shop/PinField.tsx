@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { isolateLeftToRight } from '@contract/text';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useLocator, type Pin } from '../../hooks/useShopForm';
+import { useLocator, type Pin } from '../../hooks/useLocator';
 import { Button, IconButton } from '../common/Button';
 import { Field } from '../common/Field';
 import { Notice } from '../common/Pill';

@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { radius } from '@contract/theme';
 import { useLanguage } from '../../hooks/useLanguage';
-import type { Pin } from '../../hooks/useShopForm';
+import type { Pin } from '../../hooks/useLocator';
 import { AppText } from '../common/AppText';
 
 const STREET_LEVEL = { latitudeDelta: 0.005, longitudeDelta: 0.005 };

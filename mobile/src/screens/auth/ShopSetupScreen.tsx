@@ -5,7 +5,8 @@ import { Column } from '../../components/common/Layout';
 import { LeaveButtons } from '../../components/profile/LeaveButtons';
 import { ShopEditor } from '../../components/shop/ShopEditor';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useShopForm, useShopSaver } from '../../hooks/useShopForm';
+import { useShopForm } from '../../hooks/useShopForm';
+import { useShopSaver } from '../../hooks/useShopSaver';
 
 export function ShopSetupScreen({ user }: { user: User }): ReactNode {
     const { t } = useLanguage();

@@ -1,8 +1,8 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { nameIn } from '@contract/language';
 import { useLanguage } from '../../hooks/useLanguage';
-import { Chip } from '../common/Chip';
-import { ChoiceSheet } from '../common/ChoiceSheet';
+import { Chip } from './Chip';
+import { ChoiceSheet } from './ChoiceSheet';
 
 interface ChoiceChipProps {
     label: string;

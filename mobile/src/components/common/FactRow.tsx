@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../common/AppText';
-import { Row } from '../common/Layout';
+import { AppText } from './AppText';
+import { Row } from './Layout';
 
 export function FactRow({ label, value }: { label: string; value: string }): ReactNode {
     return (
