@@ -34,6 +34,8 @@ test('a word is corrected, and it is said, unless a live listing holds it', asyn
     const corrections = [{ typed: 'كبوش', used: 'كبوت' }];
     const offer = await list({ partName: 'كبوش' });
     expect(await search('كبوش')).toMatchObject({ items: [{ id: offer.id }], corrections: [] });
+    const bonnet = await list({ model: 'Yaris', partName: 'كبوت' });
+    expect(await finds('كبوش ياريس', bonnet)).toBe(true);
     await succeeded(merchant.patch(`/offers/${offer.id}`, { status: 'withdrawn' }));
     expect((await search('كبوش')).corrections).toEqual(corrections);
 });

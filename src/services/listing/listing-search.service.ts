@@ -4,6 +4,7 @@ import { statement } from '../../config/statement';
 import type { Context } from '../context';
 import { JsonText } from '../json-text';
 import { pageSql, positionOf, type PageRow } from '../paging';
+import { found } from '../refusal';
 import { compileSearch, filterQuery } from '../search/search.service';
 
 type Values = [
@@ -14,9 +15,10 @@ type Values = [
     viewerId: string | null,
     asTyped: string[]
 ];
+type Row = PageRow & { mine: string; standing: number[] };
 
 // `standing` numbers the corrected words that a live listing holds as typed. Hidden listings have no say in it.
-const selectPage = statement<Values, PageRow & { mine: string; standing: number[] }>(`
+const selectPage = statement<Values, Row>(`
     with listed as materialized (select l, l.id, l.created_at, l.merchant_id from find_listings($1::tsquery, $2, $3, $4 + 1) l)
     select page.*,
         to_json(array(
@@ -45,23 +47,19 @@ export async function searchListings(
     viewerId: string | null = null
 ): Promise<JsonText<ListingPage>> {
     const { time, id } = positionOf(query.cursor);
-    let search = compileSearch(query.q);
-    let [row] = await selectPage(
-        db,
-        withFilters(search.tsquery, query),
-        time,
-        id,
-        query.limit,
-        viewerId,
-        search.asTyped
-    );
-    const standing = search.corrections.filter((_, place) => row?.standing.includes(place)).map(({ typed }) => typed);
-    if (standing.length > 0) {
-        search = compileSearch(query.q, standing);
-        [row] = await selectPage(db, withFilters(search.tsquery, query), time, id, query.limit, viewerId, []);
-    }
+    const search = async (keptAsTyped: string[]): Promise<Row & Pick<ListingPage, 'corrections'>> => {
+        const { tsquery, corrections, asTyped } = compileSearch(query.q, keptAsTyped);
+        const [row] = await selectPage(db, withFilters(tsquery, query), time, id, query.limit, viewerId, asTyped);
+        return { ...found(row), corrections };
+    };
+
+    const corrected = await search([]);
+    const standing = corrected.standing.flatMap((place) => corrected.corrections[place]?.typed ?? []);
+    const literal = standing.length > 0 ? await search(standing) : corrected;
+    // The word may stand in a listing only because its customer made the same slip.
+    const { items, cursor, corrections, mine } = literal.items === '' && corrected.items !== '' ? corrected : literal;
     return new JsonText(
-        `{"items":[${row?.items ?? ''}],"nextCursor":${JSON.stringify(row?.cursor ?? null)},` +
-            `"corrections":${JSON.stringify(search.corrections)},"mine":${row?.mine ?? '[]'}}`
+        `{"items":[${items}],"nextCursor":${JSON.stringify(cursor)},` +
+            `"corrections":${JSON.stringify(corrections)},"mine":${mine}}`
     );
 }

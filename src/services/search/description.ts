@@ -26,9 +26,9 @@ function readWord({ tokens, terms, isKnown }: Word, fits: (term: Term) => boolea
         return { terms: [term], lexemes: kept.map(({ lexeme }) => lexeme) };
     }
     const correction = correctionOf(tokens.join(''), fits);
-    if (correction?.isSlip) return { terms: [correction.term], lexemes: [slipLexeme(term.lexeme)] };
-    const isLong = term.lexeme.length >= SHORTEST_TO_GUESS;
-    return { terms: [correction && isLong ? correction.term : term], lexemes: [term.lexeme] };
+    if (correction && (correction.isSlip || term.lexeme.length >= SHORTEST_TO_GUESS))
+        return { terms: [correction.term], lexemes: [slipLexeme(term.lexeme)] };
+    return { terms: [term], lexemes: [term.lexeme] };
 }
 
 /** A thing that only says what another belongs to is not itself on offer: neither is the engine in "engine mount". */
