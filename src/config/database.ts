@@ -43,7 +43,13 @@ export async function openDatabase(
 ): Promise<Database> {
     const embedded = settings.DATABASE_URL ? undefined : await openEmbedded(settings.DATA_DIR);
     const pool = new pg.Pool(
-        embedded?.connection ?? { connectionString: settings.DATABASE_URL, max: 10, connectionTimeoutMillis: 5000 }
+        embedded?.connection ?? {
+            connectionString: settings.DATABASE_URL,
+            max: 10,
+            connectionTimeoutMillis: 5000,
+            // As tables grow, estimates pass the point where PostgreSQL compiles a query, which takes 50 times as long as running it.
+            onConnect: (client) => client.query('set jit = off')
+        }
     );
     pool.on('error', (err) => log.warn({ err }, 'idle database connection lost'));
     // A connection that breaks while in use fails its query; without a listener it would also end the process.
