@@ -9,6 +9,7 @@ declare
     -- Its rows are cast as they are gathered, or PL/pgSQL would convert each through text.
     page live_listings[];
     depth integer;
+    narrowing tsquery;
     few constant integer := 40;
     today integer := day_number(least(before_time, now()));
 begin
@@ -34,13 +35,15 @@ begin
             return;
         end if;
     end if;
+    -- So many parts are available that checking the rows costs less than reading that word's long list.
+    narrowing := replace(words::text, ' & ''=availability:available''', '')::tsquery;
     return query
         (select * from (
             select * from live_listings
-            where search @@ words and array[day_number(created_at)] && array[today + 1, today, today - 1, today - 2] offset 0) latest
-        where (created_at, id) < (before_time, before_id) order by created_at desc, id desc limit wanted)
+            where search @@ narrowing and array[day_number(created_at)] && array[today + 1, today, today - 1, today - 2] offset 0) latest
+        where search @@ words and (created_at, id) < (before_time, before_id) order by created_at desc, id desc limit wanted)
         union all
-        (select * from (select * from live_listings where search @@ words offset 0) older
-        where day_number(created_at) < today - 2 order by created_at desc, id desc limit wanted)
+        (select * from (select * from live_listings where search @@ narrowing offset 0) older
+        where search @@ words and day_number(created_at) < today - 2 order by created_at desc, id desc limit wanted)
         limit wanted;
 end $$;

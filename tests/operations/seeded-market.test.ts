@@ -51,6 +51,15 @@ describeWith('initdb')('a seeded market', () => {
         }
     );
 
+    test('the available parts of a rare brand leave out the sold ones', async () => {
+        const ofJeep = `select id from live_listings where brand_id = 'jeep' and availability = $1
+            order by created_at desc, id desc`;
+        expect(await idsOf(ofJeep, ['sold'])).not.toEqual([]);
+        expect(idsIn(await everyItem(visitor, '/listings?brandId=jeep&available', 7))).toEqual(
+            await idsOf(ofJeep, ['available'])
+        );
+    });
+
     test('a search with only a few matches is paged through in full', async () => {
         const wanted = await idsOf(`
             select id from live_listings where brand_id = 'kia' and year = 2003

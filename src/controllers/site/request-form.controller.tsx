@@ -15,18 +15,12 @@ import { nameStepBefore } from './account.controller';
 import { receivePhotoForm, refusedForm, textsOf } from './forms';
 import type { CustomerCall, PageHandler, Reply } from './site';
 
-/** In both scripts, since a browser suggests only what matches the letters typed. */
-function modelNames(brandId = ''): string[] {
-    const models = suggestModels(brandId);
-    return [...new Set([...models.map(({ ar }) => ar), ...models.map(({ en }) => en)])];
-}
-
 function formPage(form: FormState): Reply {
-    return <RequestFormPage form={form} models={modelNames(form.values.brandId)} />;
+    return <RequestFormPage form={form} models={suggestModels(form.values.brandId)} />;
 }
 
 export const serveModelNames: RequestHandler = (request, response) => {
-    response.json(modelNames(textsOf(request.query).brandId));
+    response.json(suggestModels(textsOf(request.query).brandId));
 };
 
 export const showRequestForm: PageHandler<CustomerCall> = async (context, { request, caller, language }) => {

@@ -1,5 +1,4 @@
 import type { VNode } from 'preact';
-import { looseSpelling } from '@contract/cities';
 import { conditionLabels, formatWarranty } from '@contract/format';
 import { thumbnailOf } from '@contract/media';
 import type { PartSummary } from '@contract/records/common';
@@ -17,15 +16,15 @@ const DRAWINGS: [Drawing, RegExp][] = [
     ['gearbox', /فتيس|جيربوكس|gearbox|transmission/],
     ['radiator', /را?دياتير|سربنتين|radiator|condenser/],
     ['bumper', /صدام|bumper/],
-    ['panel', /كبوت|شنطه|زجاج|bonnet|hood|trunk|windscreen|windshield/],
+    ['panel', /كبوت|شنط[ةه]|زجاج|bonnet|hood|trunk|windscreen|windshield/],
     ['door', /باب|door/],
     ['wheel', /جنط|جنوط|كاوتش|طنبور|wheel|tyre|tire/],
     ['spring', /مساعد|سوست|shock|strut|spring/],
-    ['engine', /^(?:مكنه|موتور|محرك)|engine/]
+    ['engine', /^(?:ال)?(?:مكن[ةه]|موتور|محرك)|engine/]
 ];
 
 function drawingOf(partName: string): Drawing {
-    const name = looseSpelling(partName);
+    const name = partName.toLowerCase();
     return DRAWINGS.find(([, pattern]) => pattern.test(name))?.[0] ?? 'gear';
 }
 

@@ -1,5 +1,4 @@
 import { pageSql } from '../paging';
-import { filterPrefix } from '../search/search.service';
 import { feedItemSql, FROM_MY_OFFER, IS_PRICED, IS_SKIPPED, MATCHES_HALF } from './feed-sql';
 
 /** What decides the text of a feed query. Everything else is a value. */
@@ -55,22 +54,23 @@ function byHalf(rows: number, filters: string): string {
 
 /** A common word fills the page from the two latest days. Only if it does not are the older matches read, as they are few. */
 function bySearch(rows: number, filters: string): string {
-    const ofHisBrands = `(
-        select string_agg(format('%L', '${filterPrefix('brand')}' || brand), '|')::tsquery from unnest(${BRANDS}) brand)`;
     const latestDay = `
-        select day_number(max((select max(r.expires_at) from part_requests r
-            where r.brand_id = brand and request_is_open(r) and r.expires_at <= ${BEFORE_TIME}))) as day
+        select coalesce(day_number(max((select max(r.expires_at) from part_requests r
+            where r.brand_id = brand and request_is_open(r) and r.expires_at <= ${BEFORE_TIME}))), 0) as day
         from unnest(${BRANDS}) brand`;
-    const day = 'day_number(r.expires_at)';
-    // The fence leaves the planner no index but the search index, and spares the filters the rows past the page.
-    const matches = (when: string): string => `(
-        select r.* from part_requests r
-        where r.status = 'open' and r.is_searchable and r.search @@ (${SEARCH} && ${ofHisBrands}) and ${when}
+    // The fences leave the planner no index but the search index, and spare the filters the rows past the page.
+    const matches = (words: string, when: string): string => `(
+        select r.* from unnest(${BRANDS}) brand, lateral (
+            select r.* from part_requests r
+            where r.status = 'open' and r.is_searchable and ${when}
+                and feed_words(r.brand_id, r.search, r.expires_at) @@ under_brand(brand, ${words})::tsquery
+            offset 0) r
         order by r.expires_at desc, r.id desc offset 0)`;
+    const inLatestDays = `format('( %s ) & ( %s | %s )', ${SEARCH}, day_word(latest.day), day_word(latest.day - 1))`;
     return `
         select r.* from (${latestDay}) latest, lateral (
-            (${newest(rows, filters, matches(`array[${day}] && array[latest.day, latest.day - 1]`))})
-            union all (${newest(rows, filters, matches(`${day} < latest.day - 1`))})
+            (${newest(rows, filters, matches(inLatestDays, 'true'))})
+            union all (${newest(rows, filters, matches(`${SEARCH}::text`, 'day_number(r.expires_at) < latest.day - 1'))})
         ) r limit ${rows}`;
 }
 

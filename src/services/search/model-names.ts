@@ -1,14 +1,21 @@
-import type { Bilingual } from '@contract/language';
 import { isLatin } from './folding';
 import { modelsByBrand } from './vocabulary';
+import type { Names } from './vocabulary/shapes';
 
-/** A brand's models as forms offer them. */
-export function suggestModels(brandId: string): Bilingual[] {
-    const names = Object.hasOwn(modelsByBrand, brandId) ? Object.keys(modelsByBrand[brandId] ?? {}) : [];
-    return names
-        .filter((name) => !name.includes(' > '))
-        .map((en) => {
-            const spellings = Object.values(modelsByBrand).map((models) => models[en]?.split(', ')[0]);
-            return { en, ar: spellings.find((spelling) => spelling && !isLatin(spelling)) ?? en };
-        });
+/** A model that several brands make has its spellings under one of them. */
+function inArabic(name: string): string {
+    const spellings = Object.values(modelsByBrand).map((models) => models[name]?.split(', ')[0]);
+    return spellings.find((spelling) => spelling && !isLatin(spelling)) ?? name;
+}
+
+function namesOf(models: Names): string[] {
+    const names = Object.keys(models).filter((name) => !name.includes(' > '));
+    return [...new Set([...names.map(inArabic), ...names])];
+}
+
+const namesByBrand = new Map(Object.entries(modelsByBrand).map(([brandId, models]) => [brandId, namesOf(models)]));
+
+/** In both scripts, since a browser suggests only what matches the letters typed. */
+export function suggestModels(brandId = ''): string[] {
+    return namesByBrand.get(brandId) ?? [];
 }

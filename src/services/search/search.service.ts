@@ -1,6 +1,6 @@
 // What the rest of the server may ask of the one reader of text.
 export { partAskedFor } from './asked-part';
-export { filterPrefix, filterQuery } from './filters';
+export { filterQuery } from './filters';
 export { likenessQueries, modelKeyOf, samePartWord, searchVectorOf } from './index-words';
 export { suggestModels } from './model-names';
 export { compileSearch } from './query';
