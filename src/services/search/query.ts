@@ -1,3 +1,4 @@
+import { anyOf } from './any-of';
 import { isNumber, tokensOf, withoutArticle } from './folding';
 import { completionsOf, entries } from './lexicon';
 import { mentionsOf } from './phrases';
@@ -16,7 +17,7 @@ export interface CompiledSearch {
 const NOTHING = quoted('=nothing');
 // These bound the work that one search can ask for.
 const MOST_READINGS = 8;
-const MOST_COMPLETIONS = 400;
+const MOST_COMPLETED_WORDS = 1600;
 const LONGEST_UNFINISHED_COMPOUND = 3;
 const UNFINISHED = ':*';
 
@@ -38,17 +39,11 @@ function wordQuery({ lexeme }: Term): string {
 /** What one reading requires. Of several things, any may be what another belongs to. */
 function requirementsOf(reading: Term[]): string[] {
     const terms = mentionsOf(reading).flatMap((mentions) => mentions.map(({ term }) => term));
-    const hasSeveralThings = terms.filter(isThing).length > 1;
-    return terms.map((term) =>
+    const hasSeveralThings = new Set(terms.filter(isThing)).size > 1;
+    const required = terms.map((term) =>
         isThing(term) && hasSeveralThings ? `(${wordQuery(term)}|${quoted(contextLexeme(term))})` : wordQuery(term)
     );
-}
-
-/** Any of the readings, with what they share said once. */
-function anyOf(readings: string[][]): string | null {
-    const shared = [...new Set(readings[0])].filter((one) => readings.every((reading) => reading.includes(one)));
-    const rests = new Set(readings.map((reading) => reading.filter((one) => !shared.includes(one)).join('&')));
-    return [...shared, ...(rests.has('') ? [] : [`(${[...rests].join('|')})`])].join('&') || null;
+    return [...new Set(required)];
 }
 
 /** A whole word of the vocabulary is taken as meant: سير is a belt, not the start of سيراتو. */
@@ -105,6 +100,6 @@ export function compileSearch(text: string | null, standing: readonly string[] =
     const finished = endings.flatMap(({ replaces, term }) => combinations([...meanings.slice(0, -replaces), [term]]));
     // A filler that is the only word is more likely the start of another, as في is of فيرنا.
     const whole = last.terms[0]?.role === 'grammar' && finished.length > 0 ? [] : combinations(meanings);
-    const readings = [...whole, ...finished.slice(0, MOST_COMPLETIONS)];
-    return { ...search, tsquery: anyOf(readings.map(requirementsOf)) };
+    const readings = [...whole, ...finished.slice(0, MOST_COMPLETED_WORDS / words.length)];
+    return { ...search, tsquery: anyOf(readings.map(requirementsOf)) || null };
 }
