@@ -189,6 +189,12 @@ a.card:hover {
     background: var(--surface);
     color: var(--text);
 }
+/* An input clips its text to the line, which would take the dots from under a final ي. */
+input.input:not([type='file']),
+.search-box input {
+    padding-block: 0;
+    line-height: 2.25;
+}
 select.input {
     height: var(--touch);
     padding-block: 0;

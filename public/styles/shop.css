@@ -121,7 +121,8 @@
     background: var(--surface-muted);
     object-fit: cover;
 }
-.listing img.picture {
+.listing .picture {
+    align-self: center;
     height: auto;
     aspect-ratio: 1;
 }
@@ -223,8 +224,7 @@
     .listing > div {
         padding: 0 6px 6px;
     }
-    .listing .picture,
-    .listing img.picture {
+    .listing .picture {
         width: 100%;
         max-width: none;
         aspect-ratio: 8 / 5;

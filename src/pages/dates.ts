@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@contract/durations';
 import type { Language } from '@contract/language';
+import { unbroken } from '@contract/text';
 
 const LOCALES: Record<Language, string> = { ar: 'ar-EG-u-nu-latn', en: 'en-GB' };
 const UNITS = [
@@ -41,7 +42,7 @@ export function formatAge(time: string, language: Language): string {
     const [unit, length] = UNITS.find(([, length]) => elapsed >= length) ?? ['second', Infinity];
     const count = Math.floor(elapsed / length);
     const key = `${language} ${count} ${unit}`;
-    const words = worded.get(key) ?? ages[language].format(-count, unit);
+    const words = worded.get(key) ?? unbroken(ages[language].format(-count, unit));
     worded.set(key, words);
     return words;
 }
