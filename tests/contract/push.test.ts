@@ -3,7 +3,7 @@ import { succeeded } from '../support/client';
 import { newMerchant, postOffer, postRequest, setShopStatus, signIn } from '../support/market';
 import { uploadPhoto } from '../support/photos';
 import { startRelay } from '../support/relay';
-import { startServer } from '../support/server';
+import { BY_DAY, startServer } from '../support/server';
 import { eventually } from '../support/wait';
 
 const queueEmptied = (server) =>
@@ -13,7 +13,7 @@ describe('through the relay', () => {
     let server, relay;
     beforeAll(async () => {
         relay = await startRelay();
-        server = await startServer(relay.pushSettings);
+        server = await startServer({ ...relay.pushSettings, NODE_OPTIONS: BY_DAY });
     });
     afterEach(() => relay.answerWith(() => 200));
     afterAll(() => Promise.all([server.stop(), relay.stop()]));

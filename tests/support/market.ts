@@ -8,9 +8,11 @@ export function newPhone() {
     return `+20109${String(++phonesUsed).padStart(7, '0')}`;
 }
 
-function printedCodes(server, identifier) {
-    const lines = server.output().matchAll(/Sign-in code for (\S+): (\d{6})/g);
-    return [...lines].filter(([, to]) => to === identifier).map(([, , code]) => code);
+/** The sign-in codes that the server has printed for identifiers with this ending. */
+export function printedCodes(server, ending) {
+    return [...server.output().matchAll(/Sign-in code for (\S+): (\d{6})/g)]
+        .map(([, identifier, code]) => ({ identifier, code }))
+        .filter(({ identifier }) => identifier.endsWith(ending));
 }
 
 /** Runs `ask`, then gives the code that the trial server printed for it. */
@@ -18,7 +20,7 @@ export async function codeAfter(server, identifier, ask) {
     const earlier = printedCodes(server, identifier).length;
     if (earlier > 0) await skipResendWait(server);
     await ask();
-    return eventually(() => printedCodes(server, identifier)[earlier]);
+    return eventually(() => printedCodes(server, identifier)[earlier]?.code);
 }
 
 export async function signIn(server, identifier = newPhone()) {

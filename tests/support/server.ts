@@ -3,12 +3,16 @@ import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import pg from 'pg';
 import { Agent } from 'undici';
 import { createDatabase } from './postgres';
 import { eventually } from './wait';
 
 export const cliPath = join(__dirname, '..', '..', 'dist', 'cli.mjs');
+
+/** For a server's NODE_OPTIONS. */
+export const BY_DAY = `--import ${pathToFileURL(join(__dirname, 'noon-in-cairo.mjs'))}`;
 
 export function temporaryFolder() {
     return mkdtempSync(join(tmpdir(), 'spare-parts-test-'));

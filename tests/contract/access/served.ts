@@ -2,7 +2,9 @@ import { assembleApp } from '../../../src/app';
 import { acceptSockets } from '../../../src/sockets/connection.socket';
 
 // The real module finds its files by `import.meta`, which Jest's modules lack.
-jest.mock('../../../src/config/paths', () => ({ paths: { publicFiles: 'public', webApp: 'dist/app' } }));
+jest.mock('../../../src/config/paths', () => ({
+    paths: { publicFiles: 'public', siteScripts: 'dist/site', webApp: 'dist/app' }
+}));
 
 const never = () => new Promise(() => undefined);
 const context = { settings: {}, db: { executeQuery: never } };
