@@ -48,7 +48,7 @@ async function runBatch<Data>(
     return jobs.length === batchSize;
 }
 
-/** pg-boss makes its tables on first start, and its own lock does not stop two servers from colliding over that. */
+/** pg-boss makes tables on first start and for each new queue, and two servers doing so can deadlock. */
 async function oneServerAtATime(pool: Database['pool'], work: () => Promise<unknown>): Promise<void> {
     // The embedded database has one server, and no second connection to hold a lock with.
     if (pool.options.max === 1) return void (await work());
@@ -79,7 +79,7 @@ export async function startJobs({ pool }: Database, log: Log): Promise<Jobs> {
         },
         // pg-boss's own worker pauses even after a full batch, and fails or completes a batch only as a whole.
         work: async (queue, batchSize, handle) => {
-            await boss.createQueue(queue);
+            await oneServerAtATime(pool, () => boss.createQueue(queue));
             workers.repeat(`${queue} jobs`, POLL_MS, async () => {
                 while (!stopping && (await runBatch(boss, queue, batchSize, handle)));
             });
