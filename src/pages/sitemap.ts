@@ -20,11 +20,16 @@ export function renderSitemap(origin: string, pages: { path: string; updatedAt?:
     return xmlDocument('urlset', entries);
 }
 
+// The index names no listing, so it stays the same until the number of files changes.
+let lastIndex = { origin: '', files: 0, xml: '' };
+
 export function renderSitemapIndex(origin: string, files: number): string {
+    if (origin === lastIndex.origin && files === lastIndex.files) return lastIndex.xml;
     const site = escaped(origin);
     const entries = Array.from(
         { length: files },
         (_, at) => `<sitemap><loc>${site}/sitemap-${at + 1}.xml</loc></sitemap>`
     );
-    return xmlDocument('sitemapindex', entries);
+    lastIndex = { origin, files, xml: xmlDocument('sitemapindex', entries) };
+    return lastIndex.xml;
 }
