@@ -1,3 +1,4 @@
+import { compileSearch } from '../../src/services/search/search.service';
 import { fillMarket } from '../bench/fill-market';
 import { clientOf, succeeded } from '../support/client';
 import { everyItem } from '../support/deal';
@@ -66,6 +67,15 @@ describeWith('initdb')('a seeded market', () => {
             order by created_at desc, id desc`);
         expect(wanted.length).toBeGreaterThan(1);
         expect(idsIn(await everyItem(visitor, '/listings?q=kia+2003', 1))).toEqual(wanted);
+    });
+
+    test.each(['jeep s', 'أوبل م', 'kia door c'])('"%s", still being typed, pages through every match', async (q) => {
+        const wanted = await idsOf(
+            'select id from live_listings where search @@ $1::tsquery order by created_at desc, id desc',
+            [compileSearch(q).tsquery]
+        );
+        expect(wanted.length).toBeGreaterThan(2);
+        expect(idsIn(await everyItem(visitor, `/listings?q=${encodeURIComponent(q)}`, 2))).toEqual(wanted);
     });
 
     test('a search of the feed, page by page, gives what reading every request would', async () => {

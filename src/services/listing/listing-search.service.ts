@@ -13,13 +13,15 @@ type Values = [
     id: string,
     limit: number,
     viewerId: string | null,
-    asTyped: string[]
+    asTyped: string[],
+    outline: string | null
 ];
 type Row = PageRow & { mine: string; standing: number[] };
 
 // `standing` numbers the corrected words that a live listing holds as typed. Hidden listings have no say in it.
 const selectPage = statement<Values, Row>(`
-    with listed as materialized (select l, l.id, l.created_at, l.merchant_id from find_listings($1::tsquery, $2, $3, $4 + 1) l)
+    with listed as materialized (
+        select l, l.id, l.created_at, l.merchant_id from find_listings($1::tsquery, $2, $3, $4 + 1, $7::tsquery) l)
     select page.*,
         to_json(array(
             select id from (select * from listed order by created_at desc, id desc limit $4) shown
@@ -48,8 +50,11 @@ export async function searchListings(
 ): Promise<JsonText<ListingPage>> {
     const { time, id } = positionOf(query.cursor);
     const search = async (keptAsTyped: string[]): Promise<Row & Pick<ListingPage, 'corrections'>> => {
-        const { tsquery, corrections, asTyped } = compileSearch(query.q, keptAsTyped);
-        const [row] = await selectPage(db, withFilters(tsquery, query), time, id, query.limit, viewerId, asTyped);
+        const { tsquery, outline, corrections, asTyped } = compileSearch(query.q, keptAsTyped);
+        const words = withFilters(tsquery, query);
+        // So many parts are available that checking the rows costs less than reading that word's long list.
+        const forIndex = withFilters(outline, { ...query, available: false });
+        const [row] = await selectPage(db, words, time, id, query.limit, viewerId, asTyped, forIndex);
         return { ...found(row), corrections };
     };
 

@@ -9,6 +9,8 @@ import { wordsOf, type Word } from './words';
 export interface CompiledSearch {
     /** Cast with `::tsquery`. Null when the text narrows nothing. */
     tsquery: string | null;
+    /** The tsquery without the endings of a word that has many. It matches at least as much, and costs an index less. */
+    outline: string | null;
     corrections: { typed: string; used: string }[];
     /** For each correction, a tsquery for the word as it was typed. */
     asTyped: string[];
@@ -19,6 +21,8 @@ const NOTHING = quoted('=nothing');
 const MOST_READINGS = 8;
 const MOST_COMPLETED_WORDS = 1600;
 const LONGEST_UNFINISHED_COMPOUND = 3;
+// With fewer endings than this, checking the rows of a common word can cost more than asking the index for each.
+const MOST_IN_OUTLINE = 30;
 const UNFINISHED = ':*';
 
 /** Every way to take one meaning of each word. Past the limit, a word keeps only its first. */
@@ -71,11 +75,11 @@ function asWritten(text: string, token: string): string {
 
 /** `standing` holds typed words that occur in what is searched, and so are not to be corrected. */
 export function compileSearch(text: string | null, standing: readonly string[] = []): CompiledSearch {
-    const search: CompiledSearch = { tsquery: null, corrections: [], asTyped: [] };
+    const search: CompiledSearch = { tsquery: null, outline: null, corrections: [], asTyped: [] };
     if (text === null) return search;
     const words = wordsOf(tokensOf(text));
     const last = words.at(-1);
-    if (!last || !/[\p{L}\p{N}]/u.test(text)) return { ...search, tsquery: NOTHING };
+    if (!last || !/[\p{L}\p{N}]/u.test(text)) return { ...search, tsquery: NOTHING, outline: NOTHING };
 
     const isOpen = mayBeUnfinished(last, words.length === 1);
     const endings = isOpen ? endingsOf(words) : [];
@@ -100,6 +104,6 @@ export function compileSearch(text: string | null, standing: readonly string[] =
     const finished = endings.flatMap(({ replaces, term }) => combinations([...meanings.slice(0, -replaces), [term]]));
     // A filler that is the only word is more likely the start of another, as في is of فيرنا.
     const whole = last.terms[0]?.role === 'grammar' && finished.length > 0 ? [] : combinations(meanings);
-    const readings = [...whole, ...finished.slice(0, MOST_COMPLETED_WORDS / words.length)];
-    return { ...search, tsquery: anyOf(readings.map(requirementsOf)) || null };
+    const readings = [...whole, ...finished.slice(0, MOST_COMPLETED_WORDS / words.length)].map(requirementsOf);
+    return { ...search, tsquery: anyOf(readings) || null, outline: anyOf(readings, MOST_IN_OUTLINE) || null };
 }
