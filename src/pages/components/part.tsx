@@ -1,5 +1,6 @@
 import type { VNode } from 'preact';
 import { conditionLabels, formatWarranty } from '@contract/format';
+import { plainText } from '@contract/input/reading';
 import { thumbnailOf } from '@contract/media';
 import type { PartSummary } from '@contract/records/common';
 import type { Offer } from '@contract/records/offer';
@@ -16,15 +17,15 @@ const DRAWINGS: [Drawing, RegExp][] = [
     ['gearbox', /فتيس|جيربوكس|gearbox|transmission/],
     ['radiator', /را?دياتير|سربنتين|radiator|condenser/],
     ['bumper', /صدام|bumper/],
-    ['panel', /كبوت|شنط[ةه]|زجاج|bonnet|hood|trunk|windscreen|windshield/],
+    ['panel', /كبوت|شنطه|زجاج|bonnet|hood|trunk|windscreen|windshield/],
     ['door', /باب|door/],
     ['wheel', /جنط|جنوط|كاوتش|طنبور|wheel|tyre|tire/],
     ['spring', /مساعد|سوست|shock|strut|spring/],
-    ['engine', /^(?:ال)?(?:مكن[ةه]|موتور|محرك)|engine/]
+    ['engine', /^(?:ال)?(?:مكنه|موتور|محرك)|engine/]
 ];
 
 function drawingOf(partName: string): Drawing {
-    const name = partName.toLowerCase();
+    const name = plainText(partName);
     return DRAWINGS.find(([, pattern]) => pattern.test(name))?.[0] ?? 'gear';
 }
 
